@@ -1,0 +1,30 @@
+import { byAxis, type Axis } from './axes';
+import type { Conditions } from './hike';
+import { POINT, type Values } from './points';
+import { needsOf } from './requirements';
+import type { Requirements } from './route';
+
+export const SCORE_CAP = 100;
+
+/** Turning back still teaches half; snow asks more of technique, and a night's gear of stamina. */
+export const MULTIPLIER_PERCENT = { retreat: 50, snow: 115, overnight: 110 } as const;
+
+export type Multiplier = keyof typeof MULTIPLIER_PERCENT;
+
+export function multipliersOf(hike: Conditions, axis: Axis): Multiplier[] {
+  const multipliers: Multiplier[] = [];
+  if (hike.outcome === 'retreat') multipliers.push('retreat');
+  if (axis === 'technique' && hike.snow) multipliers.push('snow');
+  if (axis === 'stamina' && hike.tripType === 'overnight') multipliers.push('overnight');
+  return multipliers;
+}
+
+export function scoresOf(route: Requirements, hike: Conditions): Values {
+  const needs = needsOf(route);
+  return byAxis((axis) =>
+    Math.min(multipliersOf(hike, axis).reduce(multiply, needs[axis]), SCORE_CAP * POINT),
+  );
+}
+
+const multiply = (score: number, multiplier: Multiplier) =>
+  (score * MULTIPLIER_PERCENT[multiplier]) / 100;
