@@ -1,0 +1,29 @@
+import type { StorageKey } from '../storage/repository';
+import { save, StorageFullError } from '../storage/save';
+import type { SavedData } from '../storage/savedData';
+import { written } from './savedSlice';
+import type { AppThunk } from './store';
+
+export type SaveResult = 'saved' | 'failed' | 'full' | 'partly';
+
+/** The one way to change saved data: wait for earlier writes, write, and only then show it. */
+export const change =
+  <Key extends StorageKey>(
+    key: Key,
+    update: (current: SavedData[Key]) => SavedData[Key],
+  ): AppThunk<SaveResult> =>
+  (dispatch, getState, { repository, inTurn }) =>
+    inTurn(async () => {
+      const { isLoaded, damage, data: before } = getState().saved;
+      // What failed to load looks empty here, and writing that would erase it.
+      if (!isLoaded || damage.length) return 'failed';
+
+      const after = { ...before, [key]: update(before[key]) };
+      try {
+        await save(repository, key, before, after);
+      } catch (error) {
+        return error instanceof StorageFullError ? 'full' : 'failed';
+      }
+      dispatch(written({ before, after }));
+      return 'saved';
+    });
