@@ -3,12 +3,13 @@ import { USUAL_HIKE } from './hike';
 import { clamp } from './numbers';
 import { POINT, type Values } from './points';
 import type { Requirements } from './route';
-import { scoresOf } from './score';
+import { SCORE_CAP, scoresOf } from './score';
 
 /** Recorded in settings. Raise it when a change to the rules changes anyone's values. */
 export const FORMULA_VERSION = 1;
 export const TOP_HIKES = 3;
 export const BONUS_CAP = 10;
+export const HIGHEST_VALUE = (SCORE_CAP + BONUS_CAP) * POINT;
 
 interface Scored {
   scores: Values;

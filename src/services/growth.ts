@@ -31,7 +31,7 @@ export interface Growth {
   firstSummits: ReadonlyMap<string, IsoDate>;
 }
 
-function standingOf(experience: Experience): Standing {
+export function standingOf(experience: Experience): Standing {
   const values = valuesOf(experience);
   return Object.assign(values, { level: levelOf(values) });
 }

@@ -44,3 +44,7 @@ export function oldestFirst(a: Hike, b: Hike): number {
   if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
   return a.id < b.id ? -1 : Number(a.id > b.id);
 }
+
+export function detailsOf({ routeId, date, outcome, tripType, snow, feeling, note }: HikeDetails) {
+  return { routeId, date, outcome, tripType, snow, feeling, note };
+}

@@ -7,9 +7,11 @@ import type { Requirements } from './route';
 export const SCORE_CAP = 100;
 
 /** Turning back still teaches half; snow asks more of technique, and a night's gear of stamina. */
-export const MULTIPLIER_PERCENT = { retreat: 50, snow: 115, overnight: 110 } as const;
+const MULTIPLIER_PERCENT = { retreat: 50, snow: 115, overnight: 110 } as const;
 
-export type Multiplier = keyof typeof MULTIPLIER_PERCENT;
+type Multiplier = keyof typeof MULTIPLIER_PERCENT;
+
+export const factorOf = (multiplier: Multiplier) => MULTIPLIER_PERCENT[multiplier] / 100;
 
 export function multipliersOf(hike: Conditions, axis: Axis): Multiplier[] {
   const multipliers: Multiplier[] = [];

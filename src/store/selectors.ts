@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { achievementsOf } from '../services/achievements';
+import { achievementsOf, type Achievement } from '../services/achievements';
+import { EARLIEST_DATE } from '../services/dates';
 import { growthOf } from '../services/growth';
 import type { Hike } from '../services/hike';
 import { logbookOf } from '../services/logbook';
@@ -41,3 +42,16 @@ export const selectListedRoutes = createSelector(
   (filters, sort, growth, favoriteIds) =>
     sortRoutes(filterRoutes(filters, growth, favoriteIds), sort),
 );
+
+/** The earned ones first. */
+export const selectMilestones = createSelector([selectAchievements], (cards) =>
+  cards
+    .filter((card) => card.kind !== 'firstSummit')
+    .sort((a, b) => Number(!a.achievedOn) - Number(!b.achievedOn)),
+);
+
+/** The latest earned first, then the locked ones in the catalogue's order. */
+export const selectFirstSummitCards = createSelector([selectAchievements], (cards) => {
+  const timeOf = ({ achievedOn }: Achievement) => Date.parse(achievedOn ?? EARLIEST_DATE);
+  return cards.filter((card) => card.kind === 'firstSummit').sort((a, b) => timeOf(b) - timeOf(a));
+});

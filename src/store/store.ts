@@ -5,9 +5,11 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Repository } from '../storage/repository';
+import { compareSlice } from './compareSlice';
+import { lastChangeSlice } from './lastChangeSlice';
 import { savedSlice } from './savedSlice';
 
-const reducer = combineSlices(savedSlice);
+const reducer = combineSlices(savedSlice, compareSlice, lastChangeSlice);
 
 interface Storage {
   repository: Repository;
@@ -32,5 +34,5 @@ export function createStore(repository: Repository) {
 }
 
 export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = ReturnType<typeof createStore>['dispatch'];
+export type AppStore = ReturnType<typeof createStore>;
 export type AppThunk<T> = ThunkAction<Promise<T>, AppState, Storage, UnknownAction>;

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { USUAL_HIKE } from '../../src/services/hike';
 import { checkHike } from '../../src/services/hikeCheck';
 import { ordersFitting, readDate } from '../../src/services/writtenDate';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { achievementsOf } from '../../src/services/achievements';
 import { ROUTES } from '../../src/services/catalogue';
 import { fitOf, smallestGap } from '../../src/services/fit';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AXES } from '../../src/services/axes';
 import { getRoute, ROUTES, ROUTES_BY_ID } from '../../src/services/catalogue';
 import { fitOf, gapsOf } from '../../src/services/fit';

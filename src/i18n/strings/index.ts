@@ -1,0 +1,17 @@
+export { calculation } from './calculation';
+export { cards } from './cards';
+export { common } from './common';
+export { compare } from './compare';
+export { detail } from './detail';
+export { goal } from './goal';
+export { hike } from './hike';
+export { history } from './history';
+export { home } from './home';
+export { insight } from './insight';
+export { map } from './map';
+export { onboarding } from './onboarding';
+export { routes } from './routes';
+export { settings } from './settings';
+export { terms } from './terms';
+export { transfer } from './transfer';
+export { trouble } from './trouble';
