@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWords } from '../../i18n/useWords';
+import { plain } from '../../services/spelling';
+import { deleteAllData } from '../../store/lifecycle';
+import { Field } from '../Common/Form/Field';
+import { TextBox } from '../Common/Form/TextBox';
+import { Dialog } from '../Common/Overlay/Dialog';
+import { useSave } from '../Common/useSave';
+import { Menu, MenuItem } from './Menu';
+
+function DeleteDialog({ onClose }: { onClose(): void }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const save = useSave();
+  const [typed, setTyped] = useState('');
+  const word = t('settings.deleteWord');
+  const prompt = t('settings.typeToConfirm', { word });
+
+  async function confirm() {
+    if (await save(deleteAllData())) navigation.navigate('Tabs', { screen: 'Home' });
+  }
+
+  return (
+    <Dialog
+      title={t('settings.deleteTitle')}
+      body={t('settings.deleteBody')}
+      confirmLabel={t('settings.deleteConfirm')}
+      canConfirm={plain(typed) === plain(word)}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <Field label={prompt}>
+        <TextBox
+          testID="delete-word"
+          label={prompt}
+          autoCapitalize="characters"
+          onChangeText={setTyped}
+        />
+      </Field>
+    </Dialog>
+  );
+}
+
+export function DeleteAllData() {
+  const { t } = useWords();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Menu>
+        <MenuItem
+          isDestructive
+          testID="delete-all"
+          icon="trash-outline"
+          label={t('settings.deleteAll')}
+          onPress={() => setIsAsking(true)}
+        />
+      </Menu>
+      {isAsking && <DeleteDialog onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
