@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 const devCode = { group: ['**/dev/**', '**/test/**'], message: 'The app ships without these.' };
 const frameworks = {
