@@ -30,6 +30,12 @@ const favorite = v.object({ routeId: id, addedAt: v.string() });
 export const isHike = (record: unknown): record is Hike => v.is(hike, record);
 export const isFavorite = (record: unknown): record is Favorite => v.is(favorite, record);
 
+/** Returns the name of the first field of `record` that is missing or invalid. */
+export function findInvalidHikeField(record: unknown): string | undefined {
+  const [issue] = v.safeParse(hike, record).issues ?? [];
+  return (issue && v.getDotPath(issue)) ?? undefined;
+}
+
 const level = v.pipe(v.number(), v.integer(), v.minValue(FIRST_LEVEL), v.maxValue(TOP_LEVEL));
 
 const filters = v.looseObject({

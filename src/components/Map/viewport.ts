@@ -1,4 +1,4 @@
-import { extentOf } from '../../services/extent';
+import { computeExtent } from '../../services/extent';
 import { clamp } from '../../services/numbers';
 import type { LatLng } from '../../services/route';
 import type { Point, Size } from '../Common/Drawing/geometry';
@@ -18,7 +18,7 @@ export const WHOLE_ROUTE: Viewport = { zoom: 1, x: 0, y: 0 };
 
 /** How a route lies in a frame: in true proportions, with north at the top. */
 export function fitToFrame(path: readonly LatLng[], frame: Size) {
-  const extent = extentOf(path);
+  const extent = computeExtent(path);
   const fittedScale = Math.min(
     Math.max(frame.width - 2 * MARGIN, 1) / extent.widthM,
     Math.max(frame.height - 2 * MARGIN, 1) / extent.heightM,
@@ -50,7 +50,7 @@ export function fitToFrame(path: readonly LatLng[], frame: Size) {
   }
 
   function toScreen(viewport: Viewport, position: LatLng): Point {
-    const { east, north } = extent.offsetOf(position);
+    const { east, north } = extent.projectPosition(position);
     return {
       x: frame.width / 2 + (east - viewport.x) * scaleAt(viewport),
       y: frame.height / 2 + (-north - viewport.y) * scaleAt(viewport),

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type Camera } from 'react-native-maps';
 import mapStyle from '../../../assets/map-style.json';
 import { useWords } from '../../i18n/useWords';
-import { extentOf } from '../../services/extent';
+import { computeExtent } from '../../services/extent';
 import type { LatLng } from '../../services/route';
 import type { TileMapProps } from '../device';
 import { useTileTimeout } from './useTileTimeout';
@@ -17,7 +17,7 @@ const coordinateOf = ([latitude, longitude]: LatLng) => ({ latitude, longitude }
 
 /** Worked out here, as fitToCoordinates can crash before layout. Android needs every field. */
 function cameraOver(path: readonly LatLng[], width: number, height: number): Camera {
-  const { centre, widthM, heightM } = extentOf(path);
+  const { centre, widthM, heightM } = computeExtent(path);
   const metresPerPoint = Math.max(widthM / (width - 2 * MARGIN), heightM / (height - 2 * MARGIN));
   const worldM = EQUATOR_M * Math.cos((centre[0] * Math.PI) / 180);
   const zoom = Math.log2(worldM / WORLD_POINTS_AT_ZOOM_0 / metresPerPoint);
