@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { CalculationScreen } from '../components/Calculation/CalculationScreen';
 import { CardPreviewScreen } from '../components/Cards/CardPreviewScreen';
 import { CompareScreen } from '../components/Compare/CompareScreen';
+import { ImportScreen } from '../components/Import/ImportScreen';
 import { LogHikeScreen } from '../components/LogHike/LogHikeScreen';
 import { OnboardingScreen } from '../components/Onboarding/OnboardingScreen';
 import { RouteDetailScreen } from '../components/RouteDetail/RouteDetailScreen';
@@ -34,6 +35,7 @@ export function Navigation() {
         <Stack.Screen name="LogHike" component={LogHikeScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="CardPreview" component={CardPreviewScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Calculation" component={CalculationScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

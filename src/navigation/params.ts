@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PickedFile } from '../device/device';
 
 export type TabName = 'Home' | 'Routes' | 'History' | 'Cards' | 'Settings';
 export type TabParams = Record<TabName, undefined>;
@@ -13,6 +14,7 @@ export type StackParams = {
   Compare: undefined;
   /** Without `cardId`, the profile card. */
   CardPreview: { cardId?: string };
+  Import: { files: PickedFile[] };
   Calculation: undefined;
   Safety: undefined;
   Privacy: undefined;

@@ -11,6 +11,7 @@ import type { AppState } from './store';
 
 export const selectIsLoaded = (state: AppState) => state.saved.isLoaded;
 export const selectDamage = (state: AppState) => state.saved.damage;
+export const selectSavedData = (state: AppState) => state.saved.data;
 export const selectHikes = (state: AppState) => state.saved.data.hikes.readable;
 export const selectUnreadableCount = (state: AppState) => state.saved.data.hikes.unreadable.length;
 export const selectFavorites = (state: AppState) => state.saved.data.favorites.readable;
@@ -18,6 +19,8 @@ export const selectSettings = (state: AppState) => state.saved.data.settings;
 export const selectFilters = (state: AppState) => selectSettings(state).filters;
 export const selectSort = (state: AppState) => selectSettings(state).sort;
 export const selectLanguageChoice = (state: AppState) => selectSettings(state).language;
+
+export const selectLastBackupAt = (state: AppState) => selectSettings(state).lastBackupAt;
 
 export const selectNeedsOnboarding = (state: AppState) =>
   !selectSettings(state).onboardingDone && !selectHikes(state).length;
@@ -31,6 +34,11 @@ export const selectSuggestions = createSelector([selectGrowth], (growth) => sugg
 export const selectAchievements = createSelector([selectGrowth], achievementsOf);
 export const selectLogbook = createSelector([selectGrowth], logbookOf);
 export const selectRecentRoutes = createSelector([selectHikes], recentRoutesOf);
+
+export const selectHikeCountSinceBackup = createSelector(
+  [selectHikes, selectLastBackupAt],
+  (hikes, lastBackupAt) => hikes.filter((hike) => hike.updatedAt > (lastBackupAt ?? '')).length,
+);
 
 export const selectFavoriteIds = createSelector(
   [selectFavorites],

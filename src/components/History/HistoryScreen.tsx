@@ -11,6 +11,7 @@ import { Stack } from '../Common/Layout';
 import { List } from '../Common/List';
 import { Note } from '../Common/Note';
 import { Page } from '../Common/Page';
+import { ImportButton } from '../Import/ImportButton';
 import { LogHikeButton, LogHikeTile } from '../LogHike/LogHikeButtons';
 import { GrowthCard } from './GrowthCard';
 import { HikeRow } from './HikeRow';
@@ -66,6 +67,7 @@ export function HistoryScreen() {
             body={t('history.emptyBody')}
           >
             <LogHikeButton />
+            <ImportButton />
           </EmptyState>
         }
       />

@@ -22,7 +22,7 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
   const [stored] = useState(() =>
     selectHikes(store.getState()).find(({ id }) => id === params.hikeId),
   );
-  const { id, fields, isDirty, scroller, submit, startAnother } = useHikeForm({
+  const { id, fieldProps, isDirty, scrollViewRef, submitForm, startNextHike } = useHikeForm({
     stored,
     routeId: params.routeId,
   });
@@ -30,11 +30,11 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
 
   const toHistory = () => leave(backToTab('History'));
   // A second tap can land after the save, while the screen slides away.
-  const saveAndLeave = () => navigation.isFocused() && submit(toHistory);
+  const saveAndLeave = () => navigation.isFocused() && submitForm(toHistory);
   const saveAndStay = () =>
-    submit(() => {
+    submitForm(() => {
       showSavedToast();
-      startAnother();
+      startNextHike();
     });
 
   return (
@@ -43,7 +43,7 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
         {stored && <DeleteHike id={stored.id} onDeleted={toHistory} />}
       </Header>
       <Body
-        ref={scroller}
+        ref={scrollViewRef}
         footer={
           <>
             {!stored && (
@@ -59,7 +59,7 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
           </>
         }
       >
-        <HikeFields key={id} {...fields} />
+        <HikeFields key={id} {...fieldProps} />
       </Body>
       {discardDialog}
     </Page>

@@ -1,66 +1,46 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { today } from '../../services/dates';
-import { detailsOf, USUAL_HIKE, type Hike, type HikeDetails } from '../../services/hike';
-import { checkHike, type HikeFaults } from '../../services/hikeCheck';
+import { today, type IsoDate } from '../../services/dates';
+import { detailsOf, USUAL_HIKE, type Hike } from '../../services/hike';
 import { saveHike } from '../../store/edits';
 import { useOneAtATime } from '../Common/useOneAtATime';
 import { useSave } from '../Common/useSave';
+import { useHikeFields } from './useHikeFields';
 
-const opened = (details: HikeDetails, id = randomUUID()) => ({
-  id,
-  untouched: details,
-  details,
-  faults: {} as HikeFaults,
+const createDraft = (routeId: string, date: IsoDate) => ({
+  id: randomUUID(),
+  initialDetails: { routeId, date, ...USUAL_HIKE },
 });
 
-/** The form for a stored hike, or else for a new one. */
+/** Edits `stored`, or creates a new hike on `routeId`. */
 export function useHikeForm({ stored, routeId = '' }: { stored?: Hike; routeId?: string }) {
   const save = useSave();
-  const [run] = useOneAtATime();
-  const scroller = useRef<ScrollView>(null);
-  const [{ id, untouched, details, faults }, setForm] = useState(() =>
-    stored
-      ? opened(detailsOf(stored), stored.id)
-      : opened({ routeId, date: today(), ...USUAL_HIKE }),
+  const [runExclusive] = useOneAtATime();
+  const [{ id, initialDetails }, setDraft] = useState(() =>
+    stored ? { id: stored.id, initialDetails: detailsOf(stored) } : createDraft(routeId, today()),
   );
+  const { fieldProps, scrollViewRef, validateFields, resetFields } = useHikeFields(initialDetails);
 
-  function change(edit: Partial<HikeDetails>) {
-    const cleared = Object.fromEntries(Object.keys(edit).map((field) => [field, undefined]));
-    setForm((form) => ({
-      ...form,
-      details: { ...form.details, ...edit },
-      faults: { ...form.faults, ...cleared },
-    }));
-  }
-
-  function showFaults(found: HikeFaults) {
-    setForm((form) => ({ ...form, faults: found }));
-    if (found.routeId || found.date) scroller.current?.scrollTo({ y: 0 });
-    else scroller.current?.scrollToEnd();
-  }
-
-  const submit = (onSaved: () => unknown) =>
-    run(async () => {
-      const checked = checkHike(details, today(), stored?.date);
-      if (!checked.details) showFaults(checked.faults);
-      else if (await save(saveHike(id, checked.details))) await onSaved();
+  const submitForm = (onSaved: () => unknown) =>
+    runExclusive(async () => {
+      const details = validateFields(stored?.date);
+      if (details && (await save(saveHike(id, details)))) await onSaved();
     });
 
-  /** Keeps the date, as the next hike of an old log is usually near it. */
-  function startAnother() {
-    setForm(opened({ routeId: '', date: details.date, ...USUAL_HIKE }));
-    scroller.current?.scrollTo({ y: 0 });
+  /** Keeps the date, because consecutive entries of an old log are usually close in time. */
+  function startNextHike() {
+    const draft = createDraft('', fieldProps.details.date);
+    setDraft(draft);
+    resetFields(draft.initialDetails);
   }
 
   return {
     id,
-    fields: { details, faults, onChange: change },
-    isDirty: !shallowEqual(details, untouched),
-    scroller,
-    submit,
-    startAnother,
+    fieldProps,
+    isDirty: !shallowEqual(fieldProps.details, initialDetails),
+    scrollViewRef,
+    submitForm,
+    startNextHike,
   };
 }

@@ -22,7 +22,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const save = useSave();
   const showSavedToast = useSavedToast();
   const [step, setStep] = useState(0);
-  const { fields, isDirty, scroller, submit } = useHikeForm({});
+  const { fieldProps, isDirty, scrollViewRef, submitForm } = useHikeForm({});
   const { leave, discardDialog } = useDiscardGuard(isDirty);
   const panel = PANELS[step];
 
@@ -34,7 +34,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
     navigation.dispatch(backToTab('Home'));
   };
   const finish = () =>
-    submit(async () => {
+    submitForm(async () => {
       showSavedToast();
       await markDone();
       leave(backToTab('Home'));
@@ -47,7 +47,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       </Header>
       <Body
         key={step}
-        ref={scroller}
+        ref={scrollViewRef}
         footer={
           <>
             <Button
@@ -76,7 +76,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
           <>
             <SectionTitle title={t('onboarding.formTitle')} />
             <Text tone="soft">{t('onboarding.formBody')}</Text>
-            <HikeFields {...fields} />
+            <HikeFields {...fieldProps} />
           </>
         )}
       </Body>

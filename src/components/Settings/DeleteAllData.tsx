@@ -3,16 +3,19 @@ import { useState } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { plain } from '../../services/spelling';
 import { deleteAllData } from '../../store/lifecycle';
+import { Button } from '../Common/Button';
 import { Field } from '../Common/Form/Field';
 import { TextBox } from '../Common/Form/TextBox';
 import { Dialog } from '../Common/Overlay/Dialog';
 import { useSave } from '../Common/useSave';
 import { Menu, MenuItem } from './Menu';
+import { useExport } from './useExport';
 
 function DeleteDialog({ onClose }: { onClose(): void }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const save = useSave();
+  const { exportBackup } = useExport();
   const [typed, setTyped] = useState('');
   const word = t('settings.deleteWord');
   const prompt = t('settings.typeToConfirm', { word });
@@ -30,6 +33,12 @@ function DeleteDialog({ onClose }: { onClose(): void }) {
       onConfirm={confirm}
       onClose={onClose}
     >
+      <Button
+        kind="outline"
+        icon="save-outline"
+        label={t('settings.backUpFirst')}
+        onPress={exportBackup}
+      />
       <Field label={prompt}>
         <TextBox
           testID="delete-word"

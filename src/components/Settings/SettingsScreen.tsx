@@ -15,6 +15,7 @@ import { SoftText } from '../Common/Text';
 import { useSave } from '../Common/useSave';
 import { DeleteAllData } from './DeleteAllData';
 import { Menu, MenuItem } from './Menu';
+import { TransferMenu } from './TransferMenu';
 
 export function SettingsScreen() {
   const { t } = useWords();
@@ -27,6 +28,7 @@ export function SettingsScreen() {
     <Page>
       <Header title={t('common.tab.Settings')} />
       <Body>
+        <TransferMenu />
         <Menu>
           <MenuItem
             testID="open-calculation"

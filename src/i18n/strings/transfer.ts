@@ -17,6 +17,8 @@ export const transfer = bilingual(
     title: 'Import',
     reading: 'Reading file {{file}} of {{files}}',
     nothingYet: 'Nothing is saved until you confirm.',
+    noSnow: 'No snow',
+    apply: 'Add with these details',
     group: {
       toAdd: 'To add',
       needsChoice: 'Needs a choice',
@@ -26,8 +28,8 @@ export const transfer = bilingual(
     },
     row: 'row {{row}}',
     record: 'record {{row}}',
+    quoted: '“{{text}}”',
     change: 'Change',
-    changeNamed: 'Change {{name}}',
     defaults: 'Filled in: {{values}}',
     favorites_one: '{{count}} favourite will be added.',
     favorites_other: '{{count}} favourites will be added.',
@@ -39,7 +41,7 @@ export const transfer = bilingual(
     added_one: '{{count}} hike added.',
     added_other: '{{count}} hikes added.',
     restored: 'Favourites and settings imported.',
-    doubt: {
+    ambiguity: {
       severalRoutes: 'This mountain has more than one route. Which did you take?',
       hardRoute: 'Our route up this mountain is a hard one. Is it the one you took?',
       otherCourse: 'The course isn’t clearly ours. Is this the one you took?',
@@ -47,13 +49,17 @@ export const transfer = bilingual(
       turnedBack: 'The track follows this route and stops short of the summit.',
       noTimes: 'The track has no past times, so it may be a plan. If you hiked it, give the date.',
       sameDay: 'A hike of this route on this day is already there, with other details.',
+      outcome: 'The outcome “{{cellText}}” isn’t clear. Did you summit or turn back?',
+      tripType: 'The trip type “{{cellText}}” isn’t clear. Was it a day trip or overnight?',
+      snow: '“{{cellText}}” doesn’t say clearly whether there was snow.',
+      feeling: 'The feeling “{{cellText}}” isn’t clear. Was it easy, moderate or hard?',
     },
-    problem: {
+    error: {
       tooLarge: 'The file is over {{megabytes}} MB.',
       readFailed: 'The file couldn’t be opened.',
       empty: 'The file holds no hikes.',
       notText:
-        'This isn’t a backup, CSV or GPX file. Save a spreadsheet as CSV, and unpack an archive first.',
+        'This isn’t a plain-text backup, CSV or GPX file. Save a spreadsheet as CSV, and unpack an archive first.',
       backupDamaged: 'The backup is damaged or cut short.',
       notABackup: 'This JSON file isn’t a Mitsumine backup.',
       backupTooNew:
@@ -67,11 +73,7 @@ export const transfer = bilingual(
       extraCells:
         'The row has more cells than the header. Put quotation marks around text with a separator in it.',
       nameMissing: 'The route is missing.',
-      unknownOutcome: 'The outcome isn’t clear. Write “summit” or “turned back”.',
-      unknownTripType: 'The trip type isn’t clear. Write “day trip” or “overnight”.',
-      unknownSnow: 'Snow isn’t clear. Write “yes” or “no”.',
-      unknownFeeling: 'The feeling isn’t clear. Write “easy”, “moderate” or “hard”.',
-      gpxDamaged: 'The GPX file is damaged or cut short.',
+      gpxDamaged: 'The GPX file is damaged, cut short or not saved as UTF-8.',
       notGpx: 'This XML file isn’t GPX.',
       noTrack: 'The GPX file holds no track.',
     },
@@ -90,6 +92,8 @@ export const transfer = bilingual(
     title: '取り込み',
     reading: '{{files}}件中{{file}}件目を読み込み中',
     nothingYet: '確定するまで何も保存されません。',
+    noSnow: '積雪なし',
+    apply: 'この内容で追加',
     group: {
       toAdd: '追加する山行',
       needsChoice: '確認が必要',
@@ -99,8 +103,8 @@ export const transfer = bilingual(
     },
     row: '{{row}}行目',
     record: '{{row}}件目',
+    quoted: '「{{text}}」',
     change: '変更',
-    changeNamed: '{{name}}を変更',
     defaults: '補った項目：{{values}}',
     favorites_other: 'お気に入りを{{count}}件追加します。',
     settings: '未変更の設定はバックアップから引き継ぎます。',
@@ -109,7 +113,7 @@ export const transfer = bilingual(
     nothingToAdd: '追加するものはありません',
     added_other: '山行を{{count}}件追加しました。',
     restored: 'お気に入りと設定を取り込みました。',
-    doubt: {
+    ambiguity: {
       severalRoutes: 'この山には複数のルートがあります。どれを歩きましたか？',
       hardRoute: 'この山の収録ルートは難易度が高めです。このルートを歩きましたか？',
       otherCourse: '収録コースと同じかどうかわかりません。このルートを歩きましたか？',
@@ -117,8 +121,12 @@ export const transfer = bilingual(
       turnedBack: 'このルートをたどり、山頂の手前で引き返しています。',
       noTimes: '過去の時刻がないため、計画かもしれません。歩いた場合は日付を入力してください。',
       sameDay: '同じ日・同じルートで、内容の異なる山行がすでにあります。',
+      outcome: '結果の「{{cellText}}」を判別できません。登頂ですか、撤退ですか？',
+      tripType: '行程の「{{cellText}}」を判別できません。日帰りですか、宿泊ですか？',
+      snow: '「{{cellText}}」では積雪の有無を判別できません。',
+      feeling: '体感の「{{cellText}}」を判別できません。',
     },
-    problem: {
+    error: {
       tooLarge: 'ファイルが{{megabytes}} MBを超えています。',
       readFailed: 'ファイルを開けませんでした。',
       empty: 'ファイルに山行がありません。',
@@ -135,11 +143,7 @@ export const transfer = bilingual(
       strayQuotes: '閉じられていない引用符が多いため、この行以降は読み込んでいません。',
       extraCells: '見出しよりセルが多い行です。区切り文字を含む文は引用符で囲んでください。',
       nameMissing: 'ルートがありません。',
-      unknownOutcome: '結果がわかりません。「登頂」か「撤退」と書いてください。',
-      unknownTripType: '行程がわかりません。「日帰り」か「宿泊」と書いてください。',
-      unknownSnow: '積雪がわかりません。「あり」か「なし」と書いてください。',
-      unknownFeeling: '体感がわかりません。「余裕」「ふつう」「きつい」のどれかにしてください。',
-      gpxDamaged: 'GPXファイルが壊れているか、途中で切れています。',
+      gpxDamaged: 'GPXファイルが壊れているか、途中で切れているか、UTF-8で保存されていません。',
       notGpx: 'このXMLファイルはGPXではありません。',
       noTrack: 'GPXファイルに軌跡がありません。',
     },

@@ -13,17 +13,21 @@ interface Props {
   title: string;
   /** Fills the screen, for a list that scrolls by itself and closes the sheet with a choice. */
   tall?: boolean;
+  /** Omits the bottom safe-area padding, which a `Footer` in `children` provides. */
+  hasFooter?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
-export function Sheet({ title, tall, onClose, children }: Props) {
+export function Sheet({ title, tall, hasFooter, onClose, children }: Props) {
   const { t } = useWords();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} place="atBottom" onClose={onClose}>
-      <View style={[styles.sheet, tall && styles.tallSheet, { paddingBottom: bottom }]}>
+      <View
+        style={[styles.sheet, tall && styles.tallSheet, { paddingBottom: hasFooter ? 0 : bottom }]}
+      >
         <Row spread wrap style={styles.sheetHeader}>
           <Text role="heading" variant="heading" style={layout.shrink}>
             {title}

@@ -1,0 +1,53 @@
+import { dotted } from '../../i18n/formats';
+import { useWords } from '../../i18n/useWords';
+import { localDate } from '../../services/dates';
+import { useAppSelector } from '../../store/hooks';
+import { selectHikeCountSinceBackup, selectLastBackupAt } from '../../store/selectors';
+import { useStartImport } from '../Import/useStartImport';
+import { Menu, MenuItem } from './Menu';
+import { useExport } from './useExport';
+
+function useBackupStatus(): string {
+  const { t, format } = useWords();
+  const lastBackupAt = useAppSelector(selectLastBackupAt);
+  const newerHikeCount = useAppSelector(selectHikeCountSinceBackup);
+
+  if (!lastBackupAt) return t('transfer.neverBackedUp');
+  return dotted(
+    t('transfer.lastBackup', { date: format.date(localDate(lastBackupAt)) }),
+    newerHikeCount > 0 && t('transfer.newerHikes', { count: newerHikeCount }),
+  );
+}
+
+export function TransferMenu() {
+  const { t } = useWords();
+  const backupStatus = useBackupStatus();
+  const { exportBackup, exportCsv } = useExport();
+  const startImport = useStartImport();
+
+  return (
+    <Menu>
+      <MenuItem
+        testID="export-backup"
+        icon="save-outline"
+        label={t('transfer.exportBackup')}
+        help={backupStatus}
+        onPress={exportBackup}
+      />
+      <MenuItem
+        testID="export-csv"
+        icon="grid-outline"
+        label={t('transfer.exportCsv')}
+        help={t('transfer.exportCsvHelp')}
+        onPress={exportCsv}
+      />
+      <MenuItem
+        testID="import-files"
+        icon="download-outline"
+        label={t('transfer.import')}
+        help={t('transfer.importHelp')}
+        onPress={startImport}
+      />
+    </Menu>
+  );
+}
