@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { CalculationScreen } from '../components/Calculation/CalculationScreen';
 import { CardPreviewScreen } from '../components/Cards/CardPreviewScreen';
 import { CompareScreen } from '../components/Compare/CompareScreen';
+import { ExplanationScreen } from '../components/Explanation/ExplanationScreen';
+import { GoalScreen } from '../components/Goal/GoalScreen';
 import { ImportScreen } from '../components/Import/ImportScreen';
 import { LogHikeScreen } from '../components/LogHike/LogHikeScreen';
 import { OnboardingScreen } from '../components/Onboarding/OnboardingScreen';
@@ -35,6 +37,8 @@ export function Navigation() {
         <Stack.Screen name="LogHike" component={LogHikeScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="CardPreview" component={CardPreviewScreen} />
+        <Stack.Screen name="Explanation" component={ExplanationScreen} />
+        <Stack.Screen name="Goal" component={GoalScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Calculation" component={CalculationScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PickedFile } from '../device/device';
+import type { Axis } from '../services/axes';
 
 export type TabName = 'Home' | 'Routes' | 'History' | 'Cards' | 'Settings';
 export type TabParams = Record<TabName, undefined>;
@@ -14,6 +15,8 @@ export type StackParams = {
   Compare: undefined;
   /** Without `cardId`, the profile card. */
   CardPreview: { cardId?: string };
+  Explanation: { axis: Axis };
+  Goal: { routeId: string };
   Import: { files: PickedFile[] };
   Calculation: undefined;
   Safety: undefined;

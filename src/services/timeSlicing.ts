@@ -9,10 +9,10 @@ const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
  * Runs `task` in short slices, so that input and rendering are not blocked.
  * Resolves to undefined if `signal` aborts first.
  */
-export async function runTimeSliced<Result>(task: Task<Result>, signal: AbortSignal) {
+export async function runTimeSliced<Result>(task: Task<Result>, signal?: AbortSignal) {
   while (true) {
     await yieldToEventLoop();
-    if (signal.aborted) return undefined;
+    if (signal?.aborted) return undefined;
 
     const deadline = performance.now() + SLICE_DURATION_MS;
     do {

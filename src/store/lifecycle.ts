@@ -33,8 +33,12 @@ const remove =
       return 'saved';
     });
 
-// Hikes go last, so that a deletion that fails halfway keeps what matters most.
-export const deleteAllData = () => remove(['favorites', 'settings', 'hikes']);
+export const deleteAllData = (): AppThunk<SaveResult> => async (dispatch, getState) => {
+  // On iOS, any write after a failed read also drops the key that failed to load.
+  if (getState().saved.damage.length > 0) return 'failed';
+  // `hikes` is removed last, so that a partial failure keeps the most valuable data.
+  return dispatch(remove(['favorites', 'settings', 'hikes']));
+};
 
 /** Gives up on what can't be read, and keeps the rest. */
 export const startOver = (): AppThunk<SaveResult> => async (dispatch, getState) => {

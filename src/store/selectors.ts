@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { achievementsOf, type Achievement } from '../services/achievements';
+import { ROUTES_BY_ID } from '../services/catalogue';
 import { EARLIEST_DATE } from '../services/dates';
 import { growthOf } from '../services/growth';
 import type { Hike } from '../services/hike';
@@ -21,6 +22,9 @@ export const selectSort = (state: AppState) => selectSettings(state).sort;
 export const selectLanguageChoice = (state: AppState) => selectSettings(state).language;
 
 export const selectLastBackupAt = (state: AppState) => selectSettings(state).lastBackupAt;
+
+export const selectGoal = (state: AppState) =>
+  ROUTES_BY_ID.get(selectSettings(state).goalRouteId ?? '');
 
 export const selectNeedsOnboarding = (state: AppState) =>
   !selectSettings(state).onboardingDone && !selectHikes(state).length;

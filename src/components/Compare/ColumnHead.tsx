@@ -5,6 +5,7 @@ import type { Route } from '../../services/route';
 import { columnSwapped } from '../../store/compareSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { Icon } from '../Common/Icon';
+import { FitCaveat } from '../Common/Route/FitCaveat';
 import { RoutePicker } from '../Common/Route/RoutePicker';
 import { RouteTile } from '../Common/Route/RouteTile';
 import { Text } from '../Common/Text';
@@ -31,6 +32,7 @@ export function ColumnHead({ column, route, other }: Props) {
           <View role="img" aria-label={t('compare.swap')} style={styles.swap}>
             <Icon name="swap-horizontal" tone="primary" />
           </View>
+          <FitCaveat route={route} />
         </RouteTile>
       ) : (
         <Touchable {...target} style={[styles.column, styles.emptyColumn]}>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useWords } from '../../i18n/useWords';
 import { AXES } from '../../services/axes';
 import { HIGHEST_VALUE } from '../../services/experience';
-import { gapsOf } from '../../services/fit';
+import { decidingAxis, gapsOf } from '../../services/fit';
 import { formatPoints } from '../../services/points';
 import { needsOf } from '../../services/requirements';
 import type { Route } from '../../services/route';
@@ -13,6 +13,7 @@ import { Card, Row, Stack } from '../Common/Layout';
 import { GapBadge } from '../Common/Route/Badges';
 import { SoftText, Text } from '../Common/Text';
 import { layout } from '../Common/style';
+import { SetGoalButton } from '../Goal/SetGoalButton';
 import { useStyles } from './style';
 
 export function RequirementBars({ route }: { route: Route }) {
@@ -43,6 +44,12 @@ export function RequirementBars({ route }: { route: Route }) {
           </Bar>
         </Stack>
       ))}
+      <Row wrap spread style={styles.barsFooter}>
+        <SoftText>
+          {t('insight.decides', { axis: t(`terms.axis.${decidingAxis(values, route)}`) })}
+        </SoftText>
+        <SetGoalButton route={route} />
+      </Row>
     </Card>
   );
 }

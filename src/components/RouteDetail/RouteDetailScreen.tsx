@@ -14,8 +14,10 @@ import { RouteMap } from '../Map/RouteMap';
 import { Backdrop } from './Backdrop';
 import { GradeAndSources } from './GradeAndSources';
 import { HeightProfile } from './HeightProfile';
+import { PastHikesCard } from './PastHikesCard';
 import { RequirementBars } from './RequirementBars';
 import { Summary } from './Summary';
+import { WhatIfCard } from './WhatIfCard';
 
 export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetail'>) {
   const { t } = useWords();
@@ -46,6 +48,8 @@ export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetai
         <Deferred>
           <RouteMap route={route} />
           <SafetyNotice />
+          <WhatIfCard route={route} />
+          <PastHikesCard route={route} />
           <HeightProfile route={route} />
           <GradeAndSources route={route} />
         </Deferred>

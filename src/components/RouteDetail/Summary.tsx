@@ -6,6 +6,8 @@ import { Card, Row } from '../Common/Layout';
 import { Note } from '../Common/Note';
 import { RouteFit } from '../Common/Route/Badges';
 import { FavoriteStar } from '../Common/Route/FavoriteStar';
+import { FitCaveat } from '../Common/Route/FitCaveat';
+import { OvernightAdvice } from '../Common/Route/OvernightAdvice';
 import { Stat } from '../Common/Stat';
 import { SoftText, Text } from '../Common/Text';
 import { useStyles } from './style';
@@ -32,6 +34,7 @@ export function Summary({ route }: { route: Route }) {
           <Text>{route.course[language]}</Text>
           <RouteFit route={route} />
         </Row>
+        <FitCaveat route={route} />
       </View>
       <FavoriteStar route={route} style={styles.star} />
       <Row wrap spread gap="md">
@@ -46,6 +49,7 @@ export function Summary({ route }: { route: Route }) {
       {route.topIsNeighbour && top && (
         <Note>{t('detail.neighbouringTop', { name: top[language] })}</Note>
       )}
+      <OvernightAdvice route={route} />
     </Card>
   );
 }

@@ -21,5 +21,6 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.text,
   },
+  barsFooter: { marginBottom: -space.md },
   profile: { height: PROFILE_HEIGHT },
 }));

@@ -6,9 +6,9 @@ import { deleteAllData } from '../../store/lifecycle';
 import { Button } from '../Common/Button';
 import { Field } from '../Common/Form/Field';
 import { TextBox } from '../Common/Form/TextBox';
+import { Menu, MenuItem } from '../Common/Menu';
 import { Dialog } from '../Common/Overlay/Dialog';
 import { useSave } from '../Common/useSave';
-import { Menu, MenuItem } from './Menu';
 import { useExport } from './useExport';
 
 function DeleteDialog({ onClose }: { onClose(): void }) {

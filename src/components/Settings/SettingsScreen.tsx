@@ -10,11 +10,11 @@ import { Body } from '../Common/Body';
 import { SegmentsField } from '../Common/Form/Segments';
 import { Header } from '../Common/Header';
 import { Card } from '../Common/Layout';
+import { Menu, MenuItem } from '../Common/Menu';
 import { Page } from '../Common/Page';
 import { SoftText } from '../Common/Text';
 import { useSave } from '../Common/useSave';
 import { DeleteAllData } from './DeleteAllData';
-import { Menu, MenuItem } from './Menu';
 import { TransferMenu } from './TransferMenu';
 
 export function SettingsScreen() {

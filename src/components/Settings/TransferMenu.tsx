@@ -3,8 +3,8 @@ import { useWords } from '../../i18n/useWords';
 import { localDate } from '../../services/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectHikeCountSinceBackup, selectLastBackupAt } from '../../store/selectors';
+import { Menu, MenuItem } from '../Common/Menu';
 import { useStartImport } from '../Import/useStartImport';
-import { Menu, MenuItem } from './Menu';
 import { useExport } from './useExport';
 
 function useBackupStatus(): string {

@@ -14,9 +14,8 @@ export const goal = bilingual(
     outOfReach: 'These routes can’t bring it within reach',
     nearest: 'At the nearest, {{axis}} reaches {{value}}. A stretch needs {{need}}.',
     next: 'Next: {{name}}',
-    now: 'You are here',
     step: 'Step {{step}}',
-    after: 'After it',
+    afterSteps: 'after these steps',
     goal: 'Goal',
     terms:
       'Steps count as summits, with nothing added for snow or a night out. None is challenging when its turn comes, or of a harder grade than your goal.',
@@ -33,9 +32,8 @@ export const goal = bilingual(
     outOfReach: '収録ルートだけでは手が届きません',
     nearest: '最も近づいても{{axis}}は{{value}}です。背伸びには{{need}}が必要です。',
     next: '次は{{name}}',
-    now: '現在地',
     step: 'ステップ{{step}}',
-    after: '登頂後',
+    afterSteps: '全ステップ後',
     goal: '目標',
     terms:
       '各ステップは登頂として計算し、積雪や宿泊の加算は含めません。順番に登れば「挑戦」になるステップはなく、目標より難易度の高いルートも含みません。',

@@ -41,13 +41,13 @@ export const insight = bilingual(
     whatIfTerms: 'As a snow-free day trip.',
     pastHikes: 'Your hikes of this route',
     showMore: 'Show more',
-    thin: {
+    caveat: {
       fewHikes: 'This rests on fewer than {{top}} hikes.',
       retreats: 'This rests partly on hikes where you turned back.',
       oldHikes: 'This rests partly on hikes over {{years}} years old.',
       newGrade: 'You haven’t summited a grade {{grade}} route yet.',
     },
-    stayANight: 'A night on the mountain is advised.',
+    stayANight: 'Staying a night is advised.',
   },
   {
     why: 'この値の内訳',
@@ -86,7 +86,7 @@ export const insight = bilingual(
     whatIfTerms: '積雪なし・日帰りとして計算しています。',
     pastHikes: 'このルートの山行',
     showMore: 'もっと見る',
-    thin: {
+    caveat: {
       fewHikes: '山行が{{top}}件未満での判定です。',
       retreats: '撤退した山行を含めての判定です。',
       oldHikes: '{{years}}年より前の山行を含めての判定です。',

@@ -1,12 +1,11 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { size } from '../../theme/tokens';
-import { Icon, type IconName } from '../Common/Icon';
-import { Card, Divider } from '../Common/Layout';
-import { SoftText, Text } from '../Common/Text';
-import { Touchable, type TouchableProps } from '../Common/Touchable';
-import { layout } from '../Common/style';
-import { styles } from './style';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Card, Divider } from './Layout';
+import { SoftText, Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+import { layout } from './style';
 
 export const Menu = ({ children }: { children: ReactNode }) => (
   <Card style={styles.menu}>
@@ -36,3 +35,13 @@ export const MenuItem = ({ icon, label, help, isDestructive, ...props }: Props) 
     <Icon name="chevron-forward" tone="outline" size={size.smallIcon} />
   </Touchable>
 );
+
+const styles = StyleSheet.create({
+  menu: { paddingVertical: space.xs, gap: space.none },
+  item: {
+    ...layout.row,
+    gap: space.md,
+    minHeight: size.tile + space.sm,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { useWords } from '../../i18n/useWords';
+import type { Route } from '../../services/route';
+import { predictStanding } from '../../services/whatIf';
+import { useAppSelector } from '../../store/hooks';
+import { selectGrowth } from '../../store/selectors';
+import { Card } from '../Common/Layout';
+import { CardTitle, SoftText } from '../Common/Text';
+import { StandingChange } from '../Common/Values/StandingChange';
+
+export function WhatIfCard({ route }: { route: Route }) {
+  const { t } = useWords();
+  const growth = useAppSelector(selectGrowth);
+  return (
+    <Card testID="what-if">
+      <View>
+        <CardTitle>{t('insight.whatIf')}</CardTitle>
+        <SoftText>{t('insight.whatIfTerms')}</SoftText>
+      </View>
+      <StandingChange before={growth.current} after={predictStanding(growth, route)} />
+    </Card>
+  );
+}
