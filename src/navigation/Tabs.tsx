@@ -17,10 +17,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const ICONS: Record<TabName, IconName> = {
   Home: 'home',
-  Routes: 'trail-sign',
-  History: 'analytics',
-  Cards: 'ribbon',
-  Settings: 'settings',
+  Routes: 'milestone',
+  History: 'graph',
+  Cards: 'trophy',
+  Settings: 'gear',
 };
 
 const toneOf = (isFocused: boolean) => (isFocused ? 'mint' : 'onDeep');
@@ -38,7 +38,7 @@ export function Tabs() {
         tabBarButtonTestID: `tab-${name.toLowerCase()}`,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, { height: size.tabBar + bottom }],
-        tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} tone={toneOf(focused)} size={24} />,
+        tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} tone={toneOf(focused)} size={22} />,
         // Five labels share the width, so as in the phone's own tab bars they keep their size.
         tabBarLabel: ({ focused, children }) => (
           <Text variant="caption" bold={focused} tone={toneOf(focused)} allowFontScaling={false}>

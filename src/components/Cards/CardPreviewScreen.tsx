@@ -51,7 +51,7 @@ export function CardPreviewScreen({ route: { params } }: ScreenProps<'CardPrevie
             <Button
               grow
               testID="share-confirm"
-              icon="share-social"
+              icon="share-android"
               label={t('cards.share')}
               disabled={isSharing}
               onPress={sharePicture}

@@ -22,7 +22,7 @@ export function ExternalLink({ label, url }: { label: string; url: string }) {
     <Button
       role="link"
       kind="link"
-      icon="open-outline"
+      icon="link-external"
       label={label}
       onPress={open}
       style={layout.leading}

@@ -13,7 +13,7 @@ export function BackTile() {
   return (
     <IconButton
       tile
-      icon="chevron-back"
+      icon="chevron-left"
       label={t('common.back')}
       onPress={() => navigation.goBack()}
     />

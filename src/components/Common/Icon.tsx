@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import Octicons from '@expo/vector-icons/Octicons';
 import { useTheme } from '@react-navigation/native';
 import type { Tone } from '../../theme/palettes';
 import { size as sizes } from '../../theme/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Octicons.glyphMap;
 
-export const iconFont = Ionicons.font;
+export const iconFont = Octicons.font;
 
 interface Props {
   name: IconName;
@@ -13,8 +13,8 @@ interface Props {
   size?: number;
 }
 
-/** Always decoration: the control or text beside it carries the meaning. */
+/** Hidden from screen readers: the enclosing control or adjacent text provides the label. */
 export function Icon({ name, tone = 'text', size = sizes.icon }: Props) {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
+  return <Octicons aria-hidden name={name} size={size} color={colors[tone]} />;
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type { Tone } from '../../theme/palettes';
 import { size } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -12,15 +13,13 @@ interface Props {
   variant?: 'small' | 'body';
 }
 
-export function Note({
-  children,
-  icon = 'information-circle-outline',
-  tone = 'soft',
-  variant = 'small',
-}: Props) {
+export function Note({ children, icon = 'info', tone = 'soft', variant = 'small' }: Props) {
+  const styles = useStyles();
   return (
-    <Row style={useStyles().note}>
-      <Icon name={icon} tone={tone} size={variant === 'body' ? size.icon : size.smallIcon} />
+    <Row style={styles.note}>
+      <View style={styles.noteIcon}>
+        <Icon name={icon} tone={tone} size={variant === 'body' ? size.icon : size.smallIcon} />
+      </View>
       <Text variant={variant} tone={tone} style={layout.fill}>
         {children}
       </Text>

@@ -7,13 +7,13 @@ export function SafetyNotice({ isProminent }: { isProminent?: boolean }) {
   const look = isProminent ? ({ variant: 'body', tone: 'text' } as const) : {};
   return (
     <Stack gap={isProminent ? 'lg' : 'sm'}>
-      <Note icon="warning-outline" tone="text" {...look}>
+      <Note icon="alert" tone="text" {...look}>
         {t('common.safety.guide')}
       </Note>
-      <Note icon="partly-sunny-outline" {...look}>
+      <Note icon="sun" {...look}>
         {t('common.safety.check')}
       </Note>
-      <Note icon="map-outline" {...look}>
+      <Note icon="location" {...look}>
         {t('common.safety.maps')}
       </Note>
     </Stack>

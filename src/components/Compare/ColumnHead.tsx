@@ -30,13 +30,13 @@ export function ColumnHead({ column, route, other }: Props) {
       {route ? (
         <RouteTile {...target} route={route} style={styles.column}>
           <View role="img" aria-label={t('compare.swap')} style={styles.swap}>
-            <Icon name="swap-horizontal" tone="primary" />
+            <Icon name="arrow-switch" tone="primary" />
           </View>
           <FitCaveat route={route} />
         </RouteTile>
       ) : (
         <Touchable {...target} style={[styles.column, styles.emptyColumn]}>
-          <Icon name="add" tone="primary" />
+          <Icon name="plus" tone="primary" />
           <Text bold centred tone="primary">
             {t('routes.choose')}
           </Text>

@@ -25,7 +25,7 @@ export function CompareScreen() {
           <ColumnHead column={1} route={second} other={first} />
         </Row>
         {first && second && <CompareTable routes={[first, second]} />}
-        <Note icon="warning-outline">{t('common.safety.guide')}</Note>
+        <Note icon="alert">{t('common.safety.guide')}</Note>
       </Body>
     </Page>
   );

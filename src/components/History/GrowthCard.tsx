@@ -41,12 +41,12 @@ export const GrowthCard = memo(function GrowthCard({ snapshots }: { snapshots: S
         <Row gap="none" style={styles.dateLine}>
           <SoftText style={layout.fill}>{format.date(shown.date)}</SoftText>
           <IconButton
-            icon="chevron-back"
+            icon="chevron-left"
             label={t('history.earlier')}
             {...stepTo(snapshots[place - 1])}
           />
           <IconButton
-            icon="chevron-forward"
+            icon="chevron-right"
             label={t('history.later')}
             {...stepTo(snapshots[place + 1])}
           />

@@ -61,11 +61,7 @@ export function HistoryScreen() {
           </Stack>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="analytics"
-            title={t('history.emptyTitle')}
-            body={t('history.emptyBody')}
-          >
+          <EmptyState icon="graph" title={t('history.emptyTitle')} body={t('history.emptyBody')}>
             <LogHikeButton />
             <ImportButton />
           </EmptyState>

@@ -35,7 +35,7 @@ export function LevelCard() {
         <IconButton
           tile
           testID="share-profile"
-          icon="share-social"
+          icon="share-android"
           label={t('home.shareCard')}
           onPress={() => navigation.navigate('CardPreview', {})}
         />

@@ -32,25 +32,25 @@ export function SettingsScreen() {
         <Menu>
           <MenuItem
             testID="open-calculation"
-            icon="calculator-outline"
+            icon="number"
             label={t('calculation.title')}
             onPress={() => navigate('Calculation')}
           />
           <MenuItem
             testID="open-safety"
-            icon="warning-outline"
+            icon="alert"
             label={t('common.safety.title')}
             onPress={() => navigate('Safety')}
           />
           <MenuItem
             testID="open-privacy"
-            icon="shield-checkmark-outline"
+            icon="shield-check"
             label={t('settings.privacy.title')}
             onPress={() => navigate('Privacy')}
           />
           <MenuItem
             testID="replay-onboarding"
-            icon="refresh"
+            icon="sync"
             label={t('settings.replayOnboarding')}
             onPress={() => navigate('Onboarding')}
           />

@@ -29,21 +29,21 @@ export function TransferMenu() {
     <Menu>
       <MenuItem
         testID="export-backup"
-        icon="save-outline"
+        icon="archive"
         label={t('transfer.exportBackup')}
         help={backupStatus}
         onPress={exportBackup}
       />
       <MenuItem
         testID="export-csv"
-        icon="grid-outline"
+        icon="table"
         label={t('transfer.exportCsv')}
         help={t('transfer.exportCsvHelp')}
         onPress={exportCsv}
       />
       <MenuItem
         testID="import-files"
-        icon="download-outline"
+        icon="download"
         label={t('transfer.import')}
         help={t('transfer.importHelp')}
         onPress={startImport}

@@ -51,7 +51,7 @@ export function UnreadableScreen() {
         {damage.map(({ key, text }) => (
           <EmptyState
             key={key}
-            icon="alert-circle"
+            icon="alert-fill"
             title={t(`trouble.unreadable.${key}`)}
             body={t(text === null ? 'trouble.readFailed' : 'trouble.damaged')}
           >

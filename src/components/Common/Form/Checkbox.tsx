@@ -20,9 +20,9 @@ export function Checkbox({ isChecked, onChange, children }: Props) {
       style={useStyles().toggle}
     >
       <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
+        name={isChecked ? 'check-circle-fill' : 'circle'}
         tone={isChecked ? 'accent' : 'outline'}
-        size={26}
+        size={24}
       />
       <View style={layout.fill}>{children}</View>
     </Touchable>

@@ -42,7 +42,7 @@ export function SearchBox({ query, onChange, testID }: Props) {
       />
       {query !== '' && (
         <IconButton
-          icon="close-circle"
+          icon="x-circle-fill"
           tone="soft"
           label={t('routes.clearSearch')}
           onPress={() => onChange('')}

@@ -24,7 +24,7 @@ export function RouteRowFace({ route, overline, children }: FaceProps) {
         <Ridge route={route} aspect={THUMBNAIL_ASPECT} style={styles.thumbnail} />
       ) : (
         <View style={[styles.thumbnail, layout.centred]}>
-          <Icon name="help-circle-outline" tone="soft" size={32} />
+          <Icon name="question" tone="soft" size={32} />
         </View>
       )}
       <View style={styles.rowText}>
