@@ -11,6 +11,8 @@ import { Sheet } from '../Common/Overlay/Sheet';
 import { useDayStyles, useStyles } from './style';
 
 const YEARS_OFFERED = 60;
+const WEEKDAYS_HEIGHT = 36;
+const MAX_WEEK_COUNT = 6;
 const MONTHS = Array.from({ length: 12 }, (_, month) => month);
 
 interface Props {
@@ -64,7 +66,8 @@ export function CalendarSheet({ date, onChange, onClose }: Props) {
         locale={language}
         date={date}
         maxDate={latest}
-        containerHeight={size.touch * 6 + 6}
+        weekdaysHeight={WEEKDAYS_HEIGHT}
+        containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * size.touch}
         style={styles.days}
         styles={dayStyles}
         onChange={({ date: day }) => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Route } from '../../../services/route';
+import { LIMITED_TEXT_SCALE } from '../../../theme/tokens';
 import { Ridge } from '../Drawing/Ridge';
 import { Icon } from '../Icon';
 import { SoftText } from '../Text';
@@ -8,6 +9,19 @@ import { Touchable, type TouchableProps } from '../Touchable';
 import { layout } from '../style';
 import { RouteName } from './RouteName';
 import { THUMBNAIL_ASPECT, useStyles } from './style';
+
+function Thumbnail({ route }: { route: Route | undefined }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // At a large `fontScale`, names need the full row width to wrap between words.
+  if (fontScale > LIMITED_TEXT_SCALE) return null;
+  if (route) return <Ridge route={route} aspect={THUMBNAIL_ASPECT} style={styles.thumbnail} />;
+  return (
+    <View style={[styles.thumbnail, layout.centred]}>
+      <Icon name="question" tone="soft" size={32} />
+    </View>
+  );
+}
 
 interface FaceProps {
   route: Route | undefined;
@@ -20,13 +34,7 @@ export function RouteRowFace({ route, overline, children }: FaceProps) {
   const styles = useStyles();
   return (
     <>
-      {route ? (
-        <Ridge route={route} aspect={THUMBNAIL_ASPECT} style={styles.thumbnail} />
-      ) : (
-        <View style={[styles.thumbnail, layout.centred]}>
-          <Icon name="question" tone="soft" size={32} />
-        </View>
-      )}
+      <Thumbnail route={route} />
       <View style={styles.rowText}>
         {overline !== undefined && <SoftText>{overline}</SoftText>}
         <RouteName route={route} />

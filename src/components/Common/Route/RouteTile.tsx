@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Route } from '../../../services/route';
+import { LIMITED_TEXT_SCALE } from '../../../theme/tokens';
 import { Ridge } from '../Drawing/Ridge';
 import { Row } from '../Layout';
 import { Touchable, type TouchableProps } from '../Touchable';
@@ -21,7 +22,7 @@ export function RouteTile({ route, children, style, ...props }: Props) {
     <Touchable {...props} style={[styles.frame, style]}>
       <Ridge route={route} aspect={2} />
       <View style={styles.tileText}>
-        <RouteName route={route} />
+        <RouteName route={route} maxFontSizeMultiplier={LIMITED_TEXT_SCALE} />
         <Row wrap style={styles.lastLine}>
           <RouteFit route={route} />
           {children}
