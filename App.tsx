@@ -6,6 +6,7 @@ import { ToastHost } from './src/components/Common/Overlay/ToastHost';
 import type { Device } from './src/device/device';
 import { Launch } from './src/navigation/Launch';
 import { AppearanceProvider } from './src/providers/AppearanceProvider';
+import { LanguageProvider } from './src/providers/LanguageProvider';
 import { DeviceContext } from './src/providers/device';
 import { createStore } from './src/store/store';
 
@@ -18,8 +19,10 @@ export function App({ device }: { device: Device }) {
         <DeviceContext value={device}>
           <StoreProvider store={store}>
             <AppearanceProvider>
-              <Launch />
-              <ToastHost />
+              <LanguageProvider>
+                <Launch />
+                <ToastHost />
+              </LanguageProvider>
             </AppearanceProvider>
           </StoreProvider>
         </DeviceContext>

@@ -11,5 +11,5 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   use: { ...PHONE, launchOptions, baseURL: `http://127.0.0.1:${port}`, actionTimeout: 15_000 },
-  webServer: { command: `sirv dist/web --host 127.0.0.1 --port ${port} --quiet`, port },
+  webServer: { command: `npm run serve -- --port ${port} --quiet`, port },
 });

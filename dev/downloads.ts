@@ -1,21 +1,21 @@
-import { toBlob } from 'html-to-image';
+import { toPng } from 'html-to-image';
 import type { Sharing } from '../src/device/device';
 
-function download(name: string, content: Blob) {
-  const href = URL.createObjectURL(content);
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  URL.revokeObjectURL(href);
+function downloadUrl(fileName: string, href: string) {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
 }
 
-/** Stands in for the share sheet. */
+/** Replaces the share sheet with a browser download. */
 export const downloads: Sharing = {
-  // The browser form of captureRef enlarges a screen-sized picture. This draws at the full size.
+  // On the web, captureRef upscales a screen-sized bitmap. toPng renders at `widthPx`.
   async shareImage(view, { name, widthPx }) {
-    const node = view as unknown as HTMLElement;
-    const picture = await toBlob(node, { pixelRatio: widthPx / node.offsetWidth });
-    if (!picture) throw new Error('The card could not be drawn.');
-    download(`${name}.png`, picture);
+    const element = view as unknown as HTMLElement;
+    downloadUrl(`${name}.png`, await toPng(element, { pixelRatio: widthPx / element.offsetWidth }));
   },
-  shareText: async ({ name, mimeType, text }) =>
-    download(name, new Blob([text], { type: mimeType })),
+
+  async shareText({ name, mimeType, text }) {
+    const objectUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    downloadUrl(name, objectUrl);
+    URL.revokeObjectURL(objectUrl);
+  },
 };

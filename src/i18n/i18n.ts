@@ -1,6 +1,5 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import * as strings from './strings';
 
 export type Language = 'en' | 'ja';
@@ -19,7 +18,7 @@ const resourcesIn = (language: Language) => ({
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   resources: { en: resourcesIn('en'), ja: resourcesIn('ja') },
   initAsync: false,

@@ -1,17 +1,16 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { formatsFor } from './formats';
 import { i18n, type Language } from './i18n';
 
-const wordsIn = weakMapMemoize((language: Language) => {
+export const getWords = weakMapMemoize((language: Language) => {
   const t = i18n.getFixedT(language);
   return { t, language, format: formatsFor(t) };
 });
 
-export type Words = ReturnType<typeof wordsIn>;
+export type Words = ReturnType<typeof getWords>;
 
-/** Strings and formats in the language in use. `language` picks among a route's own names. */
-export function useWords(): Words {
-  useTranslation();
-  return wordsIn(i18n.language === 'ja' ? 'ja' : 'en');
-}
+export const WordsContext = createContext(getWords('en'));
+
+/** Returns the translation function, the formatters and the code of the current language. */
+export const useWords = (): Words => use(WordsContext);

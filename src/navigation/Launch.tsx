@@ -6,7 +6,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { iconFont } from '../components/Common/Icon';
 import { CrashScreen } from '../components/Trouble/CrashScreen';
 import { UnreadableScreen } from '../components/Trouble/UnreadableScreen';
-import { useLanguage } from '../providers/useLanguage';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { loadSavedData } from '../store/lifecycle';
 import { selectDamage, selectIsLoaded } from '../store/selectors';
@@ -20,7 +19,6 @@ export function Launch() {
   const [hasFonts, fontError] = useFonts({ [DISPLAY_FONT]: Outfit_700Bold, ...iconFont });
   const isReady = useAppSelector(selectIsLoaded) && (hasFonts || fontError !== null);
   const isDamaged = useAppSelector((state) => selectDamage(state).length > 0);
-  useLanguage();
 
   useEffect(() => {
     void dispatch(loadSavedData());

@@ -14,6 +14,7 @@ import { PrivacyScreen } from '../components/Settings/PrivacyScreen';
 import { SafetyScreen } from '../components/Settings/SafetyScreen';
 import { useAppStore } from '../store/hooks';
 import { selectNeedsOnboarding } from '../store/selectors';
+import { renderScreenLayout } from './ScreenStoreProvider';
 import { Tabs } from './Tabs';
 import type { StackParams } from './params';
 
@@ -29,6 +30,7 @@ export function Navigation() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         initialRouteName={startsWithOnboarding ? 'Onboarding' : 'Tabs'}
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -11,7 +11,9 @@ import { SettingsScreen } from '../components/Settings/SettingsScreen';
 import { useWords } from '../i18n/useWords';
 import { brand } from '../theme/palettes';
 import { radius, size, space } from '../theme/tokens';
+import { renderScreenLayout } from './ScreenStoreProvider';
 import type { TabName, TabParams } from './params';
+import { usePreloadedTabCount } from './usePreloadedTabCount';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -23,25 +25,37 @@ const ICONS: Record<TabName, IconName> = {
   Settings: 'gear',
 };
 
-const toneOf = (isFocused: boolean) => (isFocused ? 'mint' : 'onDeep');
+const TAB_NAMES = Object.keys(ICONS);
+
+const getTabTone = (isFocused: boolean) => (isFocused ? 'mint' : 'onDeep');
 
 export function Tabs() {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
+  const preloadedTabCount = usePreloadedTabCount(TAB_NAMES.length);
 
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
+        lazy: TAB_NAMES.indexOf(name) >= preloadedTabCount,
         title: t(`common.tab.${name}`),
         tabBarAccessibilityLabel: t(`common.tab.${name}`),
         tabBarButtonTestID: `tab-${name.toLowerCase()}`,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, { height: size.tabBar + bottom }],
-        tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} tone={toneOf(focused)} size={22} />,
+        tabBarIcon: ({ focused }) => (
+          <Icon name={ICONS[name]} tone={getTabTone(focused)} size={22} />
+        ),
         // Five labels share the width, so as in the phone's own tab bars they keep their size.
         tabBarLabel: ({ focused, children }) => (
-          <Text variant="caption" bold={focused} tone={toneOf(focused)} allowFontScaling={false}>
+          <Text
+            variant="caption"
+            bold={focused}
+            tone={getTabTone(focused)}
+            allowFontScaling={false}
+          >
             {children}
           </Text>
         ),

@@ -3,7 +3,7 @@ import { USUAL_HIKE } from './hike';
 import { clamp } from './numbers';
 import { POINT, type Values } from './points';
 import type { Requirements } from './route';
-import { SCORE_CAP, scoresOf } from './score';
+import { SCORE_CAP, computeScores } from './score';
 
 /** Recorded in settings. Raise it when a change to the rules changes anyone's values. */
 export const FORMULA_VERSION = 1;
@@ -24,24 +24,31 @@ export interface Experience<T extends Scored = Scored> {
 
 export const NO_EXPERIENCE: Experience<never> = { hikeCount: 0, top: byAxis(() => []) };
 
-/** Add hikes oldest first: among equal scores the latest then ranks highest. */
-export function withHike<T extends Scored>(experience: Experience<T>, hike: T): Experience<T> {
+function insertTopHike<T extends Scored>(topHikes: readonly T[], hike: T, axis: Axis) {
+  const lowestTopScore = topHikes[TOP_HIKES - 1]?.scores[axis] ?? 0;
+  if (hike.scores[axis] < lowestTopScore) return topHikes;
+  // The sort is stable, so `hike` ranks above earlier hikes with an equal score.
+  return [hike, ...topHikes].sort((a, b) => b.scores[axis] - a.scores[axis]).slice(0, TOP_HIKES);
+}
+
+/** Call in chronological order, so that the latest of equal scores ranks highest. */
+export function addHike<T extends Scored>(
+  { hikeCount, top }: Experience<T>,
+  hike: T,
+): Experience<T> {
   return {
-    hikeCount: experience.hikeCount + 1,
-    top: byAxis((axis) => {
-      const top = experience.top[axis];
-      let place = 0;
-      while ((top[place]?.scores[axis] ?? -1) > hike.scores[axis]) place++;
-      return place < TOP_HIKES
-        ? top.slice(0, place).concat(hike, top.slice(place, TOP_HIKES - 1))
-        : top;
-    }),
+    hikeCount: hikeCount + 1,
+    top: {
+      stamina: insertTopHike(top.stamina, hike, 'stamina'),
+      technique: insertTopHike(top.technique, hike, 'technique'),
+      altitude: insertTopHike(top.altitude, hike, 'altitude'),
+    },
   };
 }
 
 /** After a summit of the route as a snow-free day trip. */
 export const withSummit = (experience: Experience, route: Requirements) =>
-  withHike(experience, { scores: scoresOf(route, USUAL_HIKE) });
+  addHike(experience, { scores: computeScores(route, USUAL_HIKE) });
 
 export function topMeanOf({ top }: Experience, axis: Axis): number {
   let total = 0;
@@ -52,8 +59,19 @@ export function topMeanOf({ top }: Experience, axis: Axis): number {
 export const bonusOf = ({ hikeCount }: Experience) =>
   clamp(hikeCount - TOP_HIKES, 0, BONUS_CAP) * POINT;
 
-/** The best few hikes show what a hiker can do; the bonus rewards going often. */
-export function valuesOf(experience: Experience): Values {
+/** The mean of the top scores measures ability, and the bonus rewards frequency. */
+export function computeValues(experience: Experience): Values {
   const bonus = bonusOf(experience);
-  return byAxis((axis) => topMeanOf(experience, axis) + bonus);
+  return {
+    stamina: topMeanOf(experience, 'stamina') + bonus,
+    technique: topMeanOf(experience, 'technique') + bonus,
+    altitude: topMeanOf(experience, 'altitude') + bonus,
+  };
 }
+
+/** Compares the inputs of `computeValues` by reference. It may return false for equal values. */
+export const haveSameValues = (a: Experience, b: Experience) =>
+  a.top.stamina === b.top.stamina &&
+  a.top.technique === b.top.technique &&
+  a.top.altitude === b.top.altitude &&
+  bonusOf(a) === bonusOf(b);

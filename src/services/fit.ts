@@ -23,7 +23,7 @@ export function smallestGap(values: Values, route: Requirements): number {
   return Math.min(stamina, technique, altitude);
 }
 
-export function fitOfGap(gap: number): Fit {
+function fitOfGap(gap: number): Fit {
   if (gap >= 0) return 'suitable';
   return gap >= -STRETCH_POINTS * POINT ? 'stretch' : 'challenging';
 }

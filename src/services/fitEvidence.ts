@@ -3,7 +3,7 @@ import { getRoute } from './catalogue';
 import { yearsBefore, type IsoDate } from './dates';
 import { TOP_HIKES } from './experience';
 import { fitOf, FITS } from './fit';
-import { growthOf, type Growth } from './growth';
+import { computeGrowth, type Growth } from './growth';
 import type { Values } from './points';
 import type { Route } from './route';
 
@@ -12,12 +12,12 @@ export const RECENT_YEAR_COUNT = 3;
 type FitCaveat = 'fewHikes' | 'newGrade' | 'retreats' | 'oldHikes';
 
 const computeValuesWithoutRetreats = weakMapMemoize(
-  ({ hikes }: Growth) => growthOf(hikes.filter((hike) => hike.outcome === 'summit')).current,
+  ({ hikes }: Growth) => computeGrowth(hikes.filter((hike) => hike.outcome === 'summit')).current,
 );
 
 const computeValuesSince = weakMapMemoize(
   ({ hikes }: Growth, startDate: IsoDate) =>
-    growthOf(hikes.filter((hike) => hike.date >= startDate)).current,
+    computeGrowth(hikes.filter((hike) => hike.date >= startDate)).current,
 );
 
 /** A summit of a harder grade also counts as experience of `route.grade`. */

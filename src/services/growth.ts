@@ -1,11 +1,17 @@
 import { ROUTES_BY_ID } from './catalogue';
 import type { IsoDate } from './dates';
-import { NO_EXPERIENCE, valuesOf, withHike, type Experience } from './experience';
+import {
+  NO_EXPERIENCE,
+  computeValues,
+  haveSameValues,
+  addHike,
+  type Experience,
+} from './experience';
 import { oldestFirst, type Hike } from './hike';
 import { levelOf } from './level';
 import type { Values } from './points';
 import type { Route } from './route';
-import { scoresOf } from './score';
+import { computeScores } from './score';
 
 export interface ScoredHike {
   hike: Hike;
@@ -31,29 +37,44 @@ export interface Growth {
   firstSummits: ReadonlyMap<string, IsoDate>;
 }
 
-export function standingOf(experience: Experience): Standing {
-  const values = valuesOf(experience);
-  return Object.assign(values, { level: levelOf(values) });
+export function computeStanding(experience: Experience): Standing {
+  const values = computeValues(experience);
+  const { stamina, technique, altitude } = values;
+  return { stamina, technique, altitude, level: levelOf(values) };
 }
 
-/** The whole history in one pass over the log. The current values are its last step. */
-export function growthOf(log: readonly Hike[], routesById = ROUTES_BY_ID): Growth {
+function createSnapshots(experienceByDate: ReadonlyMap<IsoDate, Experience>): Snapshot[] {
+  const snapshots: Snapshot[] = [];
+  let previousExperience: Experience = NO_EXPERIENCE;
+  let standing = computeStanding(previousExperience);
+
+  experienceByDate.forEach((experience, date) => {
+    // In a long log, most dates change no value.
+    if (!haveSameValues(experience, previousExperience)) standing = computeStanding(experience);
+    previousExperience = experience;
+    const { stamina, technique, altitude, level } = standing;
+    snapshots.push({ date, stamina, technique, altitude, level });
+  });
+  return snapshots;
+}
+
+/** Computes the whole history in one pass over `log`. The current values are its final state. */
+export function computeGrowth(log: readonly Hike[], routesById = ROUTES_BY_ID): Growth {
   const hikes = [...log].sort(oldestFirst);
   const firstSummits = new Map<string, IsoDate>();
-  const atEndOfDay = new Map<IsoDate, Experience>();
+  const experienceByDate = new Map<IsoDate, Experience>();
   let experience: Experience<ScoredHike> = NO_EXPERIENCE;
 
   for (const hike of hikes) {
     const route = routesById.get(hike.routeId);
     if (!route) continue;
-    experience = withHike(experience, { hike, route, scores: scoresOf(route, hike) });
-    atEndOfDay.set(hike.date, experience);
+    experience = addHike(experience, { hike, route, scores: computeScores(route, hike) });
+    experienceByDate.set(hike.date, experience);
     if (hike.outcome === 'summit' && !firstSummits.has(route.id)) {
       firstSummits.set(route.id, hike.date);
     }
   }
 
-  const snapshots: Snapshot[] = [];
-  atEndOfDay.forEach((gained, date) => snapshots.push(Object.assign(standingOf(gained), { date })));
-  return { hikes, snapshots, current: standingOf(experience), experience, firstSummits };
+  const snapshots = createSnapshots(experienceByDate);
+  return { hikes, snapshots, current: computeStanding(experience), experience, firstSummits };
 }

@@ -1,7 +1,6 @@
-import { byAxis, type Axis } from './axes';
+import type { Axis } from './axes';
 import type { Conditions } from './hike';
 import { POINT, type Values } from './points';
-import { needsOf } from './requirements';
 import type { Requirements } from './route';
 
 export const SCORE_CAP = 100;
@@ -21,12 +20,16 @@ export function multipliersOf(hike: Conditions, axis: Axis): Multiplier[] {
   return multipliers;
 }
 
-export function scoresOf(route: Requirements, hike: Conditions): Values {
-  const needs = needsOf(route);
-  return byAxis((axis) =>
-    Math.min(multipliersOf(hike, axis).reduce(multiply, needs[axis]), SCORE_CAP * POINT),
-  );
+const applyMultiplier = (score: number, multiplier: Multiplier) =>
+  (score * MULTIPLIER_PERCENT[multiplier]) / 100;
+
+function computeScore(requirement: number, hike: Conditions, axis: Axis): number {
+  const score = multipliersOf(hike, axis).reduce(applyMultiplier, requirement * POINT);
+  return Math.min(score, SCORE_CAP * POINT);
 }
 
-const multiply = (score: number, multiplier: Multiplier) =>
-  (score * MULTIPLIER_PERCENT[multiplier]) / 100;
+export const computeScores = (route: Requirements, hike: Conditions): Values => ({
+  stamina: computeScore(route.reqStamina, hike, 'stamina'),
+  technique: computeScore(route.reqTechnique, hike, 'technique'),
+  altitude: computeScore(route.reqAltitude, hike, 'altitude'),
+});

@@ -3,7 +3,7 @@ export type Task<Result> = Generator<void, Result, void>;
 
 const SLICE_DURATION_MS = 12;
 
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
+export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 /**
  * Runs `task` in short slices, so that input and rendering are not blocked.

@@ -2,9 +2,9 @@ import { highestAxis, type Axis } from './axes';
 import type { Standing } from './growth';
 
 /** The first level of each band above Novice. */
-export const BAND_FROM = { hiker: 4, veteran: 7 };
+const BAND_FROM = { hiker: 4, veteran: 7 };
 
-export type Title = 'beginner' | `${'novice' | 'hiker' | 'veteran'}.${Axis}`;
+type Title = 'beginner' | `${'novice' | 'hiker' | 'veteran'}.${Axis}`;
 
 /** Takes a snapshot. There is none until a hike counts, and until then the hiker is a Beginner. */
 export function titleOf(standing: Standing | undefined): Title {

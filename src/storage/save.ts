@@ -7,21 +7,27 @@ export const SIZE_LIMIT_BYTES = 1_900_000;
 
 export class StorageFullError extends Error {}
 
-const textOf = (data: SavedData, key: StorageKey) =>
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+const serializeValue = (data: SavedData, key: StorageKey) =>
   JSON.stringify(key === 'settings' ? data.settings : everyRecord(data[key]));
 
-const bytesOf = (text: string) => new TextEncoder().encode(text).length;
+const countBytes = (text: string) => new TextEncoder().encode(text).length;
 
-/** Writes one collection. A write that doesn't grow it is always allowed. */
-export async function save(
+// The length check avoids encoding text that cannot reach the limit.
+const exceedsSizeLimit = (text: string) =>
+  text.length * MAX_BYTES_PER_CODE_UNIT > SIZE_LIMIT_BYTES && countBytes(text) > SIZE_LIMIT_BYTES;
+
+/** Writes `after[key]`. Throws `StorageFullError` if it is over the limit and larger than `before[key]`. */
+export async function saveValue(
   repository: Repository,
   key: StorageKey,
   before: SavedData,
   after: SavedData,
 ) {
-  const text = textOf(after, key);
-  const bytes = bytesOf(text);
-  if (bytes > SIZE_LIMIT_BYTES && bytes > bytesOf(textOf(before, key)))
-    throw new StorageFullError();
+  const text = serializeValue(after, key);
+  if (exceedsSizeLimit(text) && countBytes(text) > countBytes(serializeValue(before, key))) {
+    throw new StorageFullError(`The value of "${key}" exceeds ${SIZE_LIMIT_BYTES} bytes.`);
+  }
   await repository.write(key, text);
 }

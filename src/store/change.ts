@@ -1,5 +1,6 @@
+import { yieldToEventLoop } from '../services/timeSlicing';
 import type { StorageKey } from '../storage/repository';
-import { save, StorageFullError } from '../storage/save';
+import { saveValue, StorageFullError } from '../storage/save';
 import type { SavedData } from '../storage/savedData';
 import { written } from './savedSlice';
 import type { AppThunk } from './store';
@@ -14,13 +15,16 @@ export const change =
   ): AppThunk<SaveResult> =>
   (dispatch, getState, { repository, inTurn }) =>
     inTurn(async () => {
+      // Serialising a long log is slow, so the feedback to the tap is painted first.
+      if (key === 'hikes') await yieldToEventLoop();
+
       const { isLoaded, damage, data: before } = getState().saved;
       // What failed to load looks empty here, and writing that would erase it.
       if (!isLoaded || damage.length) return 'failed';
 
       const after = { ...before, [key]: update(before[key]) };
       try {
-        await save(repository, key, before, after);
+        await saveValue(repository, key, before, after);
       } catch (error) {
         return error instanceof StorageFullError ? 'full' : 'failed';
       }

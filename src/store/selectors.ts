@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { achievementsOf, type Achievement } from '../services/achievements';
 import { ROUTES_BY_ID } from '../services/catalogue';
 import { EARLIEST_DATE } from '../services/dates';
-import { growthOf } from '../services/growth';
+import { computeGrowth } from '../services/growth';
 import type { Hike } from '../services/hike';
 import { logbookOf } from '../services/logbook';
 import { recentRoutesOf } from '../services/recentRoutes';
@@ -29,7 +29,7 @@ export const selectGoal = (state: AppState) =>
 export const selectNeedsOnboarding = (state: AppState) =>
   !selectSettings(state).onboardingDone && !selectHikes(state).length;
 
-export const growthOfLog = weakMapMemoize((hikes: readonly Hike[]) => growthOf(hikes));
+export const growthOfLog = weakMapMemoize((hikes: readonly Hike[]) => computeGrowth(hikes));
 
 export const selectGrowth = (state: AppState) => growthOfLog(selectHikes(state));
 export const selectStanding = (state: AppState) => selectGrowth(state).current;

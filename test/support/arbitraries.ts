@@ -22,7 +22,7 @@ const awkwardText = fc.constantFrom(
   'TRUE',
 );
 
-export const anyNote = fc.oneof(
+const anyNote = fc.oneof(
   fc.string({ unit: awkwardText, maxLength: 8 }),
   fc.string({ unit: 'grapheme', maxLength: 20 }),
 );

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { AXES } from '../../src/services/axes';
 import { explainAxis, findRaisingRoutes } from '../../src/services/explanation';
 import { fitOf } from '../../src/services/fit';
-import { growthOf } from '../../src/services/growth';
+import { computeGrowth } from '../../src/services/growth';
 import { POINT } from '../../src/services/points';
 import { factorOf } from '../../src/services/score';
 import { predictStanding } from '../../src/services/whatIf';
@@ -15,7 +15,7 @@ describe('explainAxis', () => {
   test('the mean and the bonus add up to the axis value', () => {
     fc.assert(
       fc.property(anyLog, anyAxis, (log, axis) => {
-        const growth = growthOf(log);
+        const growth = computeGrowth(log);
         const { mean, bonus } = explainAxis(growth, axis);
         expect(mean + bonus).toBe(growth.current[axis]);
       }),
@@ -25,7 +25,7 @@ describe('explainAxis', () => {
   test('the mean is that of the listed scores', () => {
     fc.assert(
       fc.property(anyLog, anyAxis, (log, axis) => {
-        const { mean, topHikes } = explainAxis(growthOf(log), axis);
+        const { mean, topHikes } = explainAxis(computeGrowth(log), axis);
         expect(mean * topHikes.length).toBe(topHikes.reduce((sum, { score }) => sum + score, 0));
       }),
     );
@@ -34,7 +34,7 @@ describe('explainAxis', () => {
   test('each score is its requirement times its multipliers, capped at 100', () => {
     fc.assert(
       fc.property(anyLog, anyAxis, (log, axis) => {
-        for (const { score, requirement, multipliers } of explainAxis(growthOf(log), axis)
+        for (const { score, requirement, multipliers } of explainAxis(computeGrowth(log), axis)
           .topHikes) {
           const product = multipliers.reduce((value, name) => value * factorOf(name), requirement);
           expect(score).toBeCloseTo(Math.min(product, 100 * POINT));
@@ -46,7 +46,7 @@ describe('explainAxis', () => {
   test('the bonus is one point per further hike, up to 10', () => {
     fc.assert(
       fc.property(anyLog, (log) => {
-        const { bonus, furtherHikeCount } = explainAxis(growthOf(log), 'stamina');
+        const { bonus, furtherHikeCount } = explainAxis(computeGrowth(log), 'stamina');
         expect(bonus).toBe(Math.min(furtherHikeCount, 10) * POINT);
       }),
     );
@@ -57,10 +57,10 @@ describe('findRaisingRoutes', () => {
   test('logging a listed route raises the value by its gain', () => {
     fc.assert(
       fc.property(anyLog, anyAxis, (log, axis) => {
-        const growth = growthOf(log);
+        const growth = computeGrowth(log);
         for (const { route, gain } of findRaisingRoutes(growth, axis)) {
           expect(gain).toBeGreaterThan(0);
-          expect(growthOf([...log, hikeOf(route.id)]).current[axis]).toBe(
+          expect(computeGrowth([...log, hikeOf(route.id)]).current[axis]).toBe(
             growth.current[axis] + gain,
           );
         }
@@ -71,7 +71,7 @@ describe('findRaisingRoutes', () => {
   test('no listed route is challenging', () => {
     fc.assert(
       fc.property(anyLog, anyAxis, (log, axis) => {
-        const growth = growthOf(log);
+        const growth = computeGrowth(log);
         const fits = findRaisingRoutes(growth, axis).map(({ route }) =>
           fitOf(growth.current, route),
         );
@@ -81,7 +81,7 @@ describe('findRaisingRoutes', () => {
   });
 
   test('the largest gain comes first', () => {
-    const [first] = findRaisingRoutes(growthOf(logOf('kumotori')), 'altitude');
+    const [first] = findRaisingRoutes(computeGrowth(logOf('kumotori')), 'altitude');
     expect(first).toMatchObject({ route: { id: 'shibutsu' }, gain: 2.5 * POINT });
   });
 });
@@ -89,8 +89,8 @@ describe('findRaisingRoutes', () => {
 test('predictStanding equals the result of logging the hike', () => {
   fc.assert(
     fc.property(anyLog, anyRoute, (log, route) => {
-      expect(predictStanding(growthOf(log), route)).toEqual(
-        growthOf([...log, hikeOf(route.id)]).current,
+      expect(predictStanding(computeGrowth(log), route)).toEqual(
+        computeGrowth([...log, hikeOf(route.id)]).current,
       );
     }),
   );

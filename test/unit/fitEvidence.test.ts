@@ -1,6 +1,6 @@
 import { getRoute } from '../../src/services/catalogue';
 import { findFitCaveat } from '../../src/services/fitEvidence';
-import { growthOf } from '../../src/services/growth';
+import { computeGrowth } from '../../src/services/growth';
 import { isOvernightAdvised } from '../../src/services/overnightAdvice';
 import { hikeOf } from '../support/hikes';
 
@@ -30,7 +30,7 @@ test.each([
   ['summits of a harder grade', repeatHike('akadake'), undefined],
   ['a challenging fit', [], undefined],
 ])('the caveat for Mt. Odake with %s', (_, log, expectedCaveat) => {
-  expect(findFitCaveat(growthOf(log), getRoute('odake'), TODAY)).toBe(expectedCaveat);
+  expect(findFitCaveat(computeGrowth(log), getRoute('odake'), TODAY)).toBe(expectedCaveat);
 });
 
 test.each([

@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 import { getRoute, ROUTES, ROUTES_BY_ID } from '../../src/services/catalogue';
 import { planGoal } from '../../src/services/goal/plan';
-import { growthOf } from '../../src/services/growth';
+import { computeGrowth } from '../../src/services/growth';
 import { demandOf } from '../../src/services/requirements';
 import { anyLog, anyRoute } from '../support/arbitraries';
 import { logOf } from '../support/hikes';
 import { specFit, specStanding } from '../support/plainSpec';
 import { runToCompletion } from '../support/tasks';
 
-const createPlan = (log, goal) => runToCompletion(planGoal(growthOf(log), goal));
+const createPlan = (log, goal) => runToCompletion(planGoal(computeGrowth(log), goal));
 const listRoutes = (plan) => plan.steps.map((step) => step.route);
 const appendSummits = (log, routes) => [...log, ...logOf(...routes.map((route) => route.id))];
 const isChallenging = (log, route) => specFit(log, ROUTES_BY_ID, route) === 'challenging';
@@ -40,8 +40,10 @@ describe('for random logs and goals', () => {
 
   test('every step is a first summit', () => {
     for (const { log, plan } of samples) {
-      const expectedCount = growthOf(log).firstSummits.size + plan.steps.length;
-      expect(growthOf(appendSummits(log, listRoutes(plan))).firstSummits.size).toBe(expectedCount);
+      const expectedCount = computeGrowth(log).firstSummits.size + plan.steps.length;
+      expect(computeGrowth(appendSummits(log, listRoutes(plan))).firstSummits.size).toBe(
+        expectedCount,
+      );
     }
   });
 
@@ -81,7 +83,7 @@ describe('from an empty log', () => {
     );
     expect(createPlan([], goal)).toMatchObject({
       reachesGoal: false,
-      finalStanding: { technique: growthOf(fullLog).current.technique },
+      finalStanding: { technique: computeGrowth(fullLog).current.technique },
     });
   });
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { achievementsOf } from '../../src/services/achievements';
 import { ROUTES } from '../../src/services/catalogue';
 import { fitOf, smallestGap } from '../../src/services/fit';
-import { growthOf } from '../../src/services/growth';
+import { computeGrowth } from '../../src/services/growth';
 import { axesThatFeltHard, growthHintOf } from '../../src/services/hints';
 import { logbookOf } from '../../src/services/logbook';
 import { POINT } from '../../src/services/points';
@@ -13,11 +13,11 @@ import { anyLog } from '../support/arbitraries';
 import { hikeOf, logOf } from '../support/hikes';
 
 const everyRoute = logOf(...ROUTES.map(({ id }) => id));
-const suggested = (log) => suggestionsOf(growthOf(log)).map(({ id }) => id);
+const suggested = (log) => suggestionsOf(computeGrowth(log)).map(({ id }) => id);
 
 describe('hints', () => {
   test('name the lowest axis and the points that it lacks', () => {
-    expect(growthHintOf(growthOf(logOf('kumotori')).current)).toEqual({
+    expect(growthHintOf(computeGrowth(logOf('kumotori')).current)).toEqual({
       axis: 'technique',
       points: 20,
       nextLevel: 6,
@@ -28,16 +28,21 @@ describe('hints', () => {
   });
 
   test('round the points up, and give a tie to the earlier axis', () => {
-    expect(growthHintOf(growthOf(logOf('kumotori', 'takao-omotesando')).current).points).toBe(13);
-    expect(growthHintOf(growthOf(logOf('kitayoko')).current).axis).toBe('stamina');
+    expect(growthHintOf(computeGrowth(logOf('kumotori', 'takao-omotesando')).current).points).toBe(
+      13,
+    );
+    expect(growthHintOf(computeGrowth(logOf('kitayoko')).current).axis).toBe('stamina');
   });
 
-  test('end at the top level', () => expect(growthHintOf(growthOf(everyRoute).current)).toBeNull());
+  test('end at the top level', () =>
+    expect(growthHintOf(computeGrowth(everyRoute).current)).toBeNull());
 
   test('a hard top hike is a hint until the route is repeated and feels easier', () => {
     const log = [hikeOf('kumotori'), hikeOf('iyogatake', '2025-05-01', { feeling: 'hard' })];
-    expect(axesThatFeltHard(growthOf(log))).toEqual(['technique']);
-    expect(axesThatFeltHard(growthOf([hikeOf('iyogatake', '2025-06-01'), ...log]))).toEqual([]);
+    expect(axesThatFeltHard(computeGrowth(log))).toEqual(['technique']);
+    expect(axesThatFeltHard(computeGrowth([hikeOf('iyogatake', '2025-06-01'), ...log]))).toEqual(
+      [],
+    );
   });
 });
 
@@ -50,7 +55,7 @@ test.each([
   [['kitadake'], 'hiker.altitude'],
   [['sukai'], 'veteran.technique'],
 ])('the title after %j is %s', (routeIds, title) => {
-  expect(titleOf(growthOf(logOf(...routeIds)).snapshots.at(-1))).toBe(title);
+  expect(titleOf(computeGrowth(logOf(...routeIds)).snapshots.at(-1))).toBe(title);
 });
 
 describe('suggestions', () => {
@@ -72,16 +77,16 @@ describe('suggestions', () => {
       next = suggested(logOf(...climbed)).find((id) => !climbed.includes(id))
     ) {
       const route = ROUTES.find(({ id }) => id === next);
-      expect(fitOf(growthOf(logOf(...climbed)).current, route)).not.toBe('challenging');
+      expect(fitOf(computeGrowth(logOf(...climbed)).current, route)).not.toBe('challenging');
       climbed.push(next);
     }
-    expect(growthOf(logOf(...climbed)).current.level).toBe(9);
+    expect(computeGrowth(logOf(...climbed)).current.level).toBe(9);
   });
 
   test('are the smallest new stretches, whenever there is one', () => {
     fc.assert(
       fc.property(anyLog, (log) => {
-        const growth = growthOf(log);
+        const growth = computeGrowth(log);
         const gapOf = (route) => smallestGap(growth.current, route);
         const stretches = ROUTES.filter(
           (route) =>
@@ -103,13 +108,13 @@ describe('suggestions', () => {
 describe('cards', () => {
   const earned = (log) =>
     Object.fromEntries(
-      achievementsOf(growthOf(log)).flatMap(({ id, achievedOn }) =>
+      achievementsOf(computeGrowth(log)).flatMap(({ id, achievedOn }) =>
         achievedOn ? [[id, achievedOn]] : [],
       ),
     );
 
   test('there are 59, and all can be earned', () => {
-    expect(achievementsOf(growthOf([]))).toHaveLength(59);
+    expect(achievementsOf(computeGrowth([]))).toHaveLength(59);
     expect(Object.keys(earned(everyRoute))).toHaveLength(59);
   });
 
@@ -142,7 +147,7 @@ test('the logbook totals each year’s summits, and lists unknown routes too', (
     hikeOf('kobo', '2025-03-01'),
     hikeOf('retired-route', '2025-03-01'),
   ];
-  const logbook = logbookOf(growthOf(log));
+  const logbook = logbookOf(computeGrowth(log));
   expect(logbook.map((line) => line.year ?? line.hike.routeId)).toEqual([
     ...[2025, 'retired-route', 'kobo', 'akadake', 'kumotori'],
     ...[2024, 'kobo'],

@@ -2,14 +2,14 @@ import * as fc from 'fast-check';
 import { AXES } from '../../src/services/axes';
 import { getRoute, ROUTES, ROUTES_BY_ID } from '../../src/services/catalogue';
 import { fitOf, gapsOf } from '../../src/services/fit';
-import { growthOf } from '../../src/services/growth';
+import { computeGrowth } from '../../src/services/growth';
 import { formatGap, formatPoints, POINT } from '../../src/services/points';
 import { anyLog, anyRoute } from '../support/arbitraries';
 import { hikeOf, logOf } from '../support/hikes';
 import { specFit, specSnapshots, specStanding } from '../support/plainSpec';
 
 function shown(log, routes) {
-  const { current } = growthOf(log, routes);
+  const { current } = computeGrowth(log, routes);
   return `${AXES.map((axis) => formatPoints(current[axis])).join('/')} Lv ${current.level}`;
 }
 
@@ -75,7 +75,7 @@ describe('against a plain transcription of the formulas', () => {
   test('the current values and every snapshot agree', () => {
     fc.assert(
       fc.property(anyLog, anyCatalogue, (log, routes) => {
-        const growth = growthOf(log, routes);
+        const growth = computeGrowth(log, routes);
         expect(growth.current).toEqual(specStanding(log, routes));
         expect(growth.snapshots).toEqual(specSnapshots(log, routes));
         expect(Object.values(growth.current).every(Number.isInteger)).toBe(true);
@@ -86,7 +86,7 @@ describe('against a plain transcription of the formulas', () => {
   test('fit agrees', () => {
     fc.assert(
       fc.property(anyLog, anyRoute, (log, route) => {
-        expect(fitOf(growthOf(log).current, route)).toBe(specFit(log, ROUTES_BY_ID, route));
+        expect(fitOf(computeGrowth(log).current, route)).toBe(specFit(log, ROUTES_BY_ID, route));
       }),
     );
   });
@@ -95,7 +95,7 @@ describe('against a plain transcription of the formulas', () => {
     fc.assert(
       fc.property(
         anyLog,
-        (log) => void expect(growthOf([...log].reverse())).toEqual(growthOf(log)),
+        (log) => void expect(computeGrowth([...log].reverse())).toEqual(computeGrowth(log)),
       ),
     );
   });

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { AXES } from '../../src/services/axes';
-import { growthOf } from '../../src/services/growth';
+import { computeGrowth } from '../../src/services/growth';
 import { whatChanged } from '../../src/services/whatChanged';
 import { anyHike, anyLog } from '../support/arbitraries';
 import { hikeOf, logOf } from '../support/hikes';
 
-const compareLogs = (before, after) => whatChanged(growthOf(before), growthOf(after));
+const compareLogs = (before, after) => whatChanged(computeGrowth(before), computeGrowth(after));
 const listCauses = (before, after) => compareLogs(before, after).falls.map(({ cause }) => cause);
 
 describe('the cause of a decrease', () => {

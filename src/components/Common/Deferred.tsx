@@ -1,6 +1,10 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Draws its children just after the rest of the screen, so that they don't delay a tap's answer. */
+/**
+ * Mounts `children` after the first paint, so that they do not delay a screen transition.
+ * Later updates are immediate, so a control never acts on stale props.
+ */
 export function Deferred({ children }: { children: ReactNode }) {
-  return useDeferredValue(children, null);
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
 }

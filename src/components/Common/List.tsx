@@ -7,7 +7,7 @@ export function List<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }) {
   return (
     <FlatList
       initialNumToRender={5}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

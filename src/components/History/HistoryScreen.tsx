@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import type { FlatList, ListRenderItem } from 'react-native';
 import { useWords } from '../../i18n/useWords';
 import type { LogbookEntry, YearTotals } from '../../services/logbook';
@@ -30,8 +30,9 @@ export function HistoryScreen() {
   const { t } = useWords();
   const styles = useStyles();
   const list = useRef<FlatList<Line>>(null);
-  const logbook = useAppSelector(selectLogbook);
-  const { snapshots } = useAppSelector(selectGrowth);
+  // After a save, the summary of the change is painted before the chart and the list.
+  const logbook = useDeferredValue(useAppSelector(selectLogbook));
+  const { snapshots } = useDeferredValue(useAppSelector(selectGrowth));
   const change = useAppSelector(selectLastChange);
   const unreadableCount = useAppSelector(selectUnreadableCount);
 

@@ -6,6 +6,9 @@ import { MAX_FILE_BYTES } from '../../services/transfer/limits';
 import { parseFile } from '../../services/transfer/parseFile';
 import { rejectFile, type ParsedFile } from '../../services/transfer/parseResult';
 
+// Rendering the progress after every small file would take longer than parsing it.
+const PROGRESS_INTERVAL_MS = 250;
+
 async function loadFile(file: PickedFile, fileSystem: Files, signal: AbortSignal) {
   if (file.size > MAX_FILE_BYTES) return rejectFile('tooLarge');
   try {
@@ -27,13 +30,18 @@ export function useParsedFiles(pickedFiles: readonly PickedFile[]): ParsedFile[]
     const controller = new AbortController();
 
     async function loadFiles() {
-      let results: ParsedFile[] = [];
+      const results: ParsedFile[] = [];
+      let lastUpdateTime = Date.now();
       for (const file of pickedFiles) {
         const result = await loadFile(file, fileSystem, controller.signal);
         if (!result) return;
-        results = [...results, { ...result, fileName: file.name }];
-        setParsedFiles(results);
+        results.push({ ...result, fileName: file.name });
+        if (Date.now() - lastUpdateTime >= PROGRESS_INTERVAL_MS) {
+          lastUpdateTime = Date.now();
+          setParsedFiles([...results]);
+        }
       }
+      setParsedFiles(results);
     }
 
     void loadFiles();

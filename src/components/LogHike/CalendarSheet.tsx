@@ -1,18 +1,17 @@
 import dayjs from 'dayjs';
-import { FlatList } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
+import { FlatList, View } from 'react-native';
 import { useWords } from '../../i18n/useWords';
 import { localDate, today, yearOf, type IsoDate } from '../../services/dates';
-import { size } from '../../theme/tokens';
+import { Deferred } from '../Common/Deferred';
 import { Chip } from '../Common/Form/Chip';
 import { ChipGroup } from '../Common/Form/ChipGroup';
 import { Divider } from '../Common/Layout';
 import { Sheet } from '../Common/Overlay/Sheet';
-import { useDayStyles, useStyles } from './style';
+import { DayGrid } from './DayGrid';
+import { useStyles } from './style';
 
 const YEARS_OFFERED = 60;
-const WEEKDAYS_HEIGHT = 36;
-const MAX_WEEK_COUNT = 6;
+
 const MONTHS = Array.from({ length: 12 }, (_, month) => month);
 
 interface Props {
@@ -26,12 +25,17 @@ interface Props {
  * whose arrows are too small for a thumb and speak only English.
  */
 export function CalendarSheet({ date, onChange, onClose }: Props) {
-  const { t, format, language } = useWords();
+  const { t, format } = useWords();
   const styles = useStyles();
-  const dayStyles = useDayStyles();
+
   const latest = today();
   const shown = dayjs(date);
   const moveTo = (day: dayjs.Dayjs) => onChange(day.isAfter(latest) ? latest : localDate(day));
+
+  function selectDay(day: IsoDate) {
+    onChange(day);
+    onClose();
+  }
 
   return (
     <Sheet title={format.date(date)} onClose={onClose}>
@@ -60,21 +64,11 @@ export function CalendarSheet({ date, onChange, onClose }: Props) {
         labelOf={(month) => format.date(localDate(shown.month(month)), 'month')}
         onPress={(month) => moveTo(shown.month(month))}
       />
-      <DateTimePicker
-        mode="single"
-        hideHeader
-        locale={language}
-        date={date}
-        maxDate={latest}
-        weekdaysHeight={WEEKDAYS_HEIGHT}
-        containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * size.touch}
-        style={styles.days}
-        styles={dayStyles}
-        onChange={({ date: day }) => {
-          moveTo(dayjs(day));
-          onClose();
-        }}
-      />
+      <View style={styles.days}>
+        <Deferred>
+          <DayGrid date={date} onSelect={selectDay} />
+        </Deferred>
+      </View>
     </Sheet>
   );
 }

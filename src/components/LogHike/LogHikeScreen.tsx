@@ -6,6 +6,7 @@ import { useAppStore } from '../../store/hooks';
 import { selectHikes } from '../../store/selectors';
 import { Body } from '../Common/Body';
 import { Button } from '../Common/Button';
+import { Deferred } from '../Common/Deferred';
 import { Header } from '../Common/Header';
 import { Page } from '../Common/Page';
 import { DeleteHike } from './DeleteHike';
@@ -22,10 +23,11 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
   const [stored] = useState(() =>
     selectHikes(store.getState()).find(({ id }) => id === params.hikeId),
   );
-  const { id, fieldProps, isDirty, scrollViewRef, submitForm, startNextHike } = useHikeForm({
-    stored,
-    routeId: params.routeId,
-  });
+  const { id, fieldProps, isDirty, isSubmitting, scrollViewRef, submitForm, startNextHike } =
+    useHikeForm({
+      stored,
+      routeId: params.routeId,
+    });
   const { leave, discardDialog } = useDiscardGuard(isDirty);
 
   const toHistory = () => leave(backToTab('History'));
@@ -51,15 +53,24 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
                 grow
                 kind="outline"
                 testID="hike-save-another"
+                disabled={isSubmitting}
                 label={t('hike.saveAndAdd')}
                 onPress={saveAndStay}
               />
             )}
-            <Button grow testID="hike-save" label={t('hike.save')} onPress={saveAndLeave} />
+            <Button
+              grow
+              testID="hike-save"
+              disabled={isSubmitting}
+              label={t('hike.save')}
+              onPress={saveAndLeave}
+            />
           </>
         }
       >
-        <HikeFields key={id} {...fieldProps} />
+        <Deferred>
+          <HikeFields key={id} {...fieldProps} />
+        </Deferred>
       </Body>
       {discardDialog}
     </Page>

@@ -1,10 +1,15 @@
 import { themedStyles } from '../../theme/themedStyles';
-import { radius, space, textType } from '../../theme/tokens';
+import { radius, size, space, textType } from '../../theme/tokens';
+
+const MAX_WEEK_COUNT = 6;
+
+export const WEEKDAYS_HEIGHT = 36;
+export const DAY_GRID_HEIGHT = WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * size.touch;
 
 export const useStyles = themedStyles(() => ({
   years: { gap: space.sm },
   // Wider than the sheet's text, so that seven days of 44 points fit a narrow phone.
-  days: { marginHorizontal: -space.md },
+  days: { height: DAY_GRID_HEIGHT, marginHorizontal: -space.md },
 }));
 
 /** Named as the date picker names its parts. */

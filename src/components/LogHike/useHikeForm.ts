@@ -16,7 +16,7 @@ const createDraft = (routeId: string, date: IsoDate) => ({
 /** Edits `stored`, or creates a new hike on `routeId`. */
 export function useHikeForm({ stored, routeId = '' }: { stored?: Hike; routeId?: string }) {
   const save = useSave();
-  const [runExclusive] = useOneAtATime();
+  const [runExclusive, isSubmitting] = useOneAtATime();
   const [{ id, initialDetails }, setDraft] = useState(() =>
     stored ? { id: stored.id, initialDetails: detailsOf(stored) } : createDraft(routeId, today()),
   );
@@ -39,6 +39,7 @@ export function useHikeForm({ stored, routeId = '' }: { stored?: Hike; routeId?:
     id,
     fieldProps,
     isDirty: !shallowEqual(fieldProps.details, initialDetails),
+    isSubmitting,
     scrollViewRef,
     submitForm,
     startNextHike,

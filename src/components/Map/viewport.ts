@@ -10,7 +10,7 @@ const SCALE_STEPS_M = [5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5];
 const LONGEST_SCALE_BAR = 80;
 
 /** The zoom, and the point in the middle of the frame, in metres east and south of the route's. */
-export interface Viewport extends Point {
+interface Viewport extends Point {
   zoom: number;
 }
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { dotted } from '../../i18n/formats';
 import { useWords } from '../../i18n/useWords';
 import type { Route } from '../../services/route';
+import { Deferred } from '../Common/Deferred';
 import { Card, Row } from '../Common/Layout';
 import { Note } from '../Common/Note';
 import { RouteFit } from '../Common/Route/Badges';
@@ -34,7 +35,9 @@ export function Summary({ route }: { route: Route }) {
           <Text>{route.course[language]}</Text>
           <RouteFit route={route} />
         </Row>
-        <FitCaveat route={route} />
+        <Deferred>
+          <FitCaveat route={route} />
+        </Deferred>
       </View>
       <FavoriteStar route={route} style={styles.star} />
       <Row wrap spread gap="md">

@@ -1,5 +1,6 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import type { ListRenderItem } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useWords } from '../../i18n/useWords';
 import type { Route } from '../../services/route';
 import { isFiltering, NO_FILTERS } from '../../services/routeList';
@@ -21,6 +22,9 @@ import { SortMenu } from './SortMenu';
 
 const renderRow: ListRenderItem<Route> = ({ item }) => <RouteListRow route={item} />;
 
+// Rows hold no state, and index keys let a sort or a search update them instead of remounting.
+const getRowKey = (_: Route, index: number) => String(index);
+
 interface Props {
   query: string;
   onQueryChange(query: string): void;
@@ -29,7 +33,8 @@ interface Props {
 export const RouteList = memo(function RouteList({ query, onQueryChange }: Props) {
   const { t } = useWords();
   const save = useSave();
-  const routes = searchRoutes(useAppSelector(selectListedRoutes), query);
+  const listedRoutes = useDeferredValue(useAppSelector(selectListedRoutes, shallowEqual));
+  const routes = searchRoutes(listedRoutes, query);
   const hasFilters = useAppSelector((state) => isFiltering(selectFilters(state)));
 
   async function clearFilters() {
@@ -40,6 +45,8 @@ export const RouteList = memo(function RouteList({ query, onQueryChange }: Props
     <List
       testID="route-list"
       data={routes}
+      windowSize={3}
+      keyExtractor={getRowKey}
       renderItem={renderRow}
       ListHeaderComponent={
         <>

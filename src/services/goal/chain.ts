@@ -1,4 +1,4 @@
-import { valuesOf, withSummit, type Experience } from '../experience';
+import { computeValues, withSummit, type Experience } from '../experience';
 import { isWithinReach, smallestGap, STRETCH_POINTS } from '../fit';
 import { POINT, type Values } from '../points';
 import { demandOf } from '../requirements';
@@ -16,7 +16,7 @@ export interface Chain {
 export const createEmptyChain = (experience: Experience): Chain => ({
   routes: [],
   experience,
-  values: valuesOf(experience),
+  values: computeValues(experience),
   totalDemand: 0,
 });
 
@@ -28,7 +28,7 @@ export function appendRoute(chain: Chain, route: Route): Chain {
   return {
     routes: [...chain.routes, route],
     experience,
-    values: valuesOf(experience),
+    values: computeValues(experience),
     totalDemand: chain.totalDemand + demandOf(route),
   };
 }

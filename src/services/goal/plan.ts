@@ -1,6 +1,6 @@
 import { ROUTES } from '../catalogue';
 import { withSummit } from '../experience';
-import { standingOf, type Growth, type Standing } from '../growth';
+import { computeStanding, type Growth, type Standing } from '../growth';
 import type { Route } from '../route';
 import type { Task } from '../timeSlicing';
 import { searchShortestChain } from './beamSearch';
@@ -32,11 +32,11 @@ export function* planGoal(growth: Growth, goal: Route): Task<Plan> {
   let { experience } = start;
   for (const route of chain.routes) {
     experience = withSummit(experience, route);
-    steps.push({ route, standingAfter: standingOf(experience) });
+    steps.push({ route, standingAfter: computeStanding(experience) });
   }
   return {
     steps,
-    finalStanding: standingOf(experience),
+    finalStanding: computeStanding(experience),
     reachesGoal: computeShortfall(chain, goal) === 0,
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../theme/tokens';
+import { Deferred } from '../Deferred';
 import { ToastHost } from './ToastHost';
 import { useStyles } from './style';
 
@@ -32,7 +33,9 @@ export function Overlay({ label, place, onClose, children }: Props) {
         {children}
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toasts. */}
-      <ToastHost />
+      <Deferred>
+        <ToastHost />
+      </Deferred>
     </Modal>
   );
 }

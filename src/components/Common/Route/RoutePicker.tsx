@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../../i18n/useWords';
 import { ROUTES } from '../../../services/catalogue';
@@ -20,45 +20,55 @@ interface Props {
   onClose(): void;
 }
 
-export function RoutePicker({ exceptId, onPick, onClose }: Props) {
+const SearchResults = memo(function SearchResults({
+  query,
+  exceptId,
+  onPick,
+  onClose,
+}: Props & { query: string }) {
   const { t } = useWords();
-  const styles = useStyles();
-  const recent = useAppSelector(selectRecentRoutes);
-  const [query, setQuery] = useState('');
-  const offered = [...new Set([...recent, ...ROUTES])].filter(({ id }) => id !== exceptId);
+  const recentRoutes = useAppSelector(selectRecentRoutes);
+  const routes = [...new Set([...recentRoutes, ...ROUTES])].filter(({ id }) => id !== exceptId);
 
-  function pick(route: Route) {
+  function pickRoute(route: Route) {
     onClose();
     onPick(route);
   }
 
   return (
-    <Sheet tall title={t('routes.choose')} onClose={onClose}>
+    <List
+      data={searchRoutes(routes, query)}
+      renderItem={({ item: route }) => (
+        <RouteRow
+          listed
+          testID={`pick-${route.id}`}
+          route={route}
+          overline={t(
+            recentRoutes.includes(route) ? 'routes.recent' : `terms.region.${route.region}`,
+          )}
+          onPress={() => pickRoute(route)}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState icon="search" title={t('routes.noMatch')} body={t('routes.tryAnotherName')} />
+      }
+    />
+  );
+});
+
+export function RoutePicker(props: Props) {
+  const { t } = useWords();
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  return (
+    <Sheet tall title={t('routes.choose')} onClose={props.onClose}>
       <View style={styles.pickerSearch}>
         <SearchBox testID="picker-search" query={query} onChange={setQuery} />
       </View>
       <Deferred>
-        <List
-          data={searchRoutes(offered, query)}
-          renderItem={({ item: route }) => (
-            <RouteRow
-              listed
-              testID={`pick-${route.id}`}
-              route={route}
-              overline={t(
-                recent.includes(route) ? 'routes.recent' : `terms.region.${route.region}`,
-              )}
-              onPress={() => pick(route)}
-            />
-          )}
-          ListEmptyComponent={
-            <EmptyState
-              icon="search"
-              title={t('routes.noMatch')}
-              body={t('routes.tryAnotherName')}
-            />
-          }
-        />
+        <SearchResults {...props} query={deferredQuery} />
       </Deferred>
     </Sheet>
   );

@@ -23,5 +23,6 @@ export function escapeCell(text: string): string {
 /** The inverse of `escapeCell`. */
 export function unescapeCell(cell: string): string {
   const text = cell.startsWith("'") && needsApostrophe(cell) ? cell.slice(1) : cell;
+  if (!text.includes('_x')) return text;
   return text.replace(ESCAPE_PATTERN, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
 }

@@ -35,12 +35,13 @@ function createDataRow({ rowNumber, cells }: Row, header: Header, columnCount: n
     rowNumber,
     hasExtraCells: cells.slice(columnCount).some((cell) => cell.trim()),
     getCells,
-    getText: (column) =>
-      unescapeCell(
-        getCells(column)
-          .find((cell) => cell.trim())
-          ?.trim() ?? '',
-      ),
+    getText(column) {
+      for (const index of header.get(column) ?? []) {
+        const text = cells[index]?.trim();
+        if (text) return unescapeCell(text);
+      }
+      return '';
+    },
   };
 }
 
