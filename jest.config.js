@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// UTC would hide errors in conversions between local dates and instants.
+process.env.TZ = 'Asia/Tokyo';
+
 const untranspiled = 'immer|@reduxjs|react-redux|cheap-ruler';
 const shared = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -6,11 +6,8 @@ import type { IsoDate } from '../services/dates';
 const digits = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 
 export const formatsFor = (t: TFunction) => ({
-  // The calendar changes dayjs's global locale, so the one that the patterns expect is named.
   date: (date: IsoDate, pattern: 'full' | 'dayMonth' | 'monthYear' | 'month' = 'full') =>
-    dayjs(date)
-      .locale('en')
-      .format(t(`terms.datePattern.${pattern}`)),
+    dayjs(date).format(t(`terms.datePattern.${pattern}`)),
   number: (value: number) => digits.format(value),
   km: (km: number) => `${digits.format(km)} km`,
   metres: (metres: number) => `${digits.format(metres)} m`,

@@ -19,7 +19,7 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles', 'Pacific/Kiritima
       await page.getByTestId('hike-calendar').click();
       await clickControl(page, 'radio', '2018');
       await clickControl(page, 'radio', 'Apr');
-      await clickControl(page, 'button', '1');
+      await clickControl(page, 'radio', '1');
       await saveHikeForm(page);
 
       await page.getByTestId(/^hike-row-/).click();

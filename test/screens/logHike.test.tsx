@@ -32,6 +32,13 @@ describe('a new hike', () => {
     ]);
   });
 
+  test('is stored with the day that was pressed in the calendar', async () => {
+    await pressTestId('hike-calendar');
+    for (const text of ['2018', 'May', '10']) await pressText(text);
+    await pressTestId('hike-save');
+    expect(await storedIn(repository, 'hikes')).toMatchObject([{ date: '2018-05-10' }]);
+  });
+
   test('announces the cards that it earned', async () => {
     await pressTestId('hike-save');
     expect(screen.getByTestId('what-changed')).toHaveTextContent(/First summit of Mt. Kobo/);

@@ -1,22 +1,20 @@
 import { themedStyles } from '../../theme/themedStyles';
-import { radius, size, space, textType } from '../../theme/tokens';
+import { radius, size, space } from '../../theme/tokens';
+import { layout } from '../Common/style';
 
-const MAX_WEEK_COUNT = 6;
+// The weekday names and up to six weeks.
+const DAY_GRID_ROW_COUNT = 7;
 
-export const WEEKDAYS_HEIGHT = 36;
-export const DAY_GRID_HEIGHT = WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * size.touch;
-
-export const useStyles = themedStyles(() => ({
+export const useStyles = themedStyles((colors) => ({
   years: { gap: space.sm },
-  // Wider than the sheet's text, so that seven days of 44 points fit a narrow phone.
-  days: { height: DAY_GRID_HEIGHT, marginHorizontal: -space.md },
-}));
-
-/** Named as the date picker names its parts. */
-export const useDayStyles = themedStyles((colors) => ({
-  weekday_label: { fontSize: textType.caption.fontSize, color: colors.soft },
-  day_label: { fontSize: textType.body.fontSize, color: colors.text },
-  selected: { backgroundColor: colors.primary, borderRadius: radius.control },
-  selected_label: { color: colors.onPrimary, fontWeight: '700' },
-  disabled_label: { opacity: 0.3 },
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    height: DAY_GRID_ROW_COUNT * size.touch,
+    // Wider than the sheet's content, so that seven 44-point cells fit in 320 points.
+    marginHorizontal: -space.md,
+  },
+  // Just under 1/7, so that rounding cannot wrap the seventh cell.
+  dayCell: { ...layout.centred, width: '14.25%', height: size.touch, borderRadius: radius.control },
+  selectedDay: { backgroundColor: colors.primary },
 }));
