@@ -19,10 +19,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const ICONS: Record<TabName, IconName> = {
   Home: 'home',
-  Routes: 'milestone',
-  History: 'graph',
-  Cards: 'trophy',
-  Settings: 'gear',
+  Routes: 'trail-sign',
+  History: 'analytics',
+  Cards: 'ribbon',
+  Settings: 'settings',
 };
 
 const TAB_NAMES = Object.keys(ICONS);
@@ -46,7 +46,7 @@ export function Tabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: [styles.bar, { height: size.tabBar + bottom }],
         tabBarIcon: ({ focused }) => (
-          <Icon name={ICONS[name]} tone={getTabTone(focused)} size={22} />
+          <Icon name={ICONS[name]} tone={getTabTone(focused)} size={24} />
         ),
         // Five labels share the width, so as in the phone's own tab bars they keep their size.
         tabBarLabel: ({ focused, children }) => (

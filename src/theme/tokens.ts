@@ -2,7 +2,7 @@ export const space = { none: 0, hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, x
 
 export const radius = { control: 8, card: 12, sheet: 20, pill: 999 };
 
-export const size = { touch: 44, tile: 48, icon: 20, smallIcon: 16, bar: 8, tabBar: 62 };
+export const size = { touch: 44, tile: 48, icon: 22, smallIcon: 18, bar: 8, tabBar: 62 };
 
 export const DISPLAY_FONT = 'Outfit_700Bold';
 

@@ -57,7 +57,7 @@ export function RouteRules() {
             <Text>{t(`terms.gradeMeaning.${grade}`)}</Text>
           </View>
         ))}
-        <Note icon="sun">{t('detail.gradeAssumes')}</Note>
+        <Note icon="snow">{t('detail.gradeAssumes')}</Note>
       </Card>
     </>
   );

@@ -52,7 +52,7 @@ export function CardPreviewScreen({ route: { params } }: ScreenProps<'CardPrevie
             <Button
               grow
               testID="share-confirm"
-              icon="share-android"
+              icon="share-social"
               label={t('cards.share')}
               disabled={isSharing}
               onPress={sharePicture}

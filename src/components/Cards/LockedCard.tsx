@@ -16,7 +16,7 @@ export function LockedCard({ card, summited }: { card: Achievement; summited: nu
   return (
     <Body>
       <EmptyState
-        icon="lock"
+        icon="lock-closed"
         title={cardName(card, words)}
         body={howToUnlock(card, summited, words)}
       >

@@ -22,7 +22,7 @@ export function ExternalLink({ label, url }: { label: string; url: string }) {
     <Button
       role="link"
       kind="link"
-      icon="link-external"
+      icon="open-outline"
       label={label}
       onPress={open}
       style={layout.leading}

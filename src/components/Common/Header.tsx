@@ -13,7 +13,7 @@ export function BackTile() {
   return (
     <IconButton
       tile
-      icon="chevron-left"
+      icon="chevron-back"
       label={t('common.back')}
       onPress={() => navigation.goBack()}
     />

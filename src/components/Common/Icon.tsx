@@ -1,11 +1,11 @@
-import Octicons from '@expo/vector-icons/Octicons';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTheme } from '@react-navigation/native';
 import type { Tone } from '../../theme/palettes';
 import { size as sizes } from '../../theme/tokens';
 
-export type IconName = keyof typeof Octicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
-export const iconFont = Octicons.font;
+export const iconFont = Ionicons.font;
 
 interface Props {
   name: IconName;
@@ -13,8 +13,8 @@ interface Props {
   size?: number;
 }
 
-/** Hidden from screen readers: the enclosing control or adjacent text provides the label. */
+/** Always decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, tone = 'text', size = sizes.icon }: Props) {
   const { colors } = useTheme();
-  return <Octicons aria-hidden name={name} size={size} color={colors[tone]} />;
+  return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
 }

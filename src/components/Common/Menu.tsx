@@ -32,7 +32,7 @@ export const MenuItem = ({ icon, label, help, isDestructive, ...props }: Props) 
       <Text tone={isDestructive ? 'challenging' : 'text'}>{label}</Text>
       {help !== undefined && <SoftText>{help}</SoftText>}
     </View>
-    <Icon name="chevron-right" tone="outline" size={size.smallIcon} />
+    <Icon name="chevron-forward" tone="outline" size={size.smallIcon} />
   </Touchable>
 );
 

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { Tone } from '../../theme/palettes';
 import { size } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -13,13 +12,15 @@ interface Props {
   variant?: 'small' | 'body';
 }
 
-export function Note({ children, icon = 'info', tone = 'soft', variant = 'small' }: Props) {
-  const styles = useStyles();
+export function Note({
+  children,
+  icon = 'information-circle-outline',
+  tone = 'soft',
+  variant = 'small',
+}: Props) {
   return (
-    <Row style={styles.note}>
-      <View style={styles.noteIcon}>
-        <Icon name={icon} tone={tone} size={variant === 'body' ? size.icon : size.smallIcon} />
-      </View>
+    <Row style={useStyles().note}>
+      <Icon name={icon} tone={tone} size={variant === 'body' ? size.icon : size.smallIcon} />
       <Text variant={variant} tone={tone} style={layout.fill}>
         {children}
       </Text>

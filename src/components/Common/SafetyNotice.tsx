@@ -7,13 +7,13 @@ export function SafetyNotice({ isProminent }: { isProminent?: boolean }) {
   const look = isProminent ? ({ variant: 'body', tone: 'text' } as const) : {};
   return (
     <Stack gap={isProminent ? 'lg' : 'sm'}>
-      <Note icon="alert" tone="text" {...look}>
+      <Note icon="warning-outline" tone="text" {...look}>
         {t('common.safety.guide')}
       </Note>
-      <Note icon="sun" {...look}>
+      <Note icon="partly-sunny-outline" {...look}>
         {t('common.safety.check')}
       </Note>
-      <Note icon="location" {...look}>
+      <Note icon="map-outline" {...look}>
         {t('common.safety.maps')}
       </Note>
     </Stack>

@@ -63,7 +63,6 @@ export const useStyles = themedStyles((colors) => ({
   divider: { height: 1, backgroundColor: colors.border },
   track: { height: size.bar, borderRadius: radius.pill, backgroundColor: colors.track },
   note: { alignItems: 'flex-start' },
-  noteIcon: { marginTop: space.hair },
   empty: { paddingTop: space.xxl },
   emblem: {
     ...square(64),

@@ -30,13 +30,13 @@ export function ColumnHead({ column, route, other }: Props) {
       {route ? (
         <RouteTile {...target} route={route} style={styles.column}>
           <View role="img" aria-label={t('compare.swap')} style={styles.swap}>
-            <Icon name="arrow-switch" tone="primary" />
+            <Icon name="swap-horizontal" tone="primary" />
           </View>
           <FitCaveat route={route} />
         </RouteTile>
       ) : (
         <Touchable {...target} style={[styles.column, styles.emptyColumn]}>
-          <Icon name="plus" tone="primary" />
+          <Icon name="add" tone="primary" />
           <Text bold centred tone="primary">
             {t('routes.choose')}
           </Text>

@@ -27,7 +27,7 @@ export function CompareScreen() {
             <ColumnHead column={1} route={second} other={first} />
           </Row>
           {first && second && <CompareTable routes={[first, second]} />}
-          <Note icon="alert">{t('common.safety.guide')}</Note>
+          <Note icon="warning-outline">{t('common.safety.guide')}</Note>
         </Deferred>
       </Body>
     </Page>

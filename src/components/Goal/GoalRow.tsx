@@ -18,7 +18,7 @@ export function GoalRow({ goal, plan }: { goal: Route; plan: Plan }) {
   const navigation = useNavigation();
 
   return (
-    <TimelineItem isLast marker={<Icon name="goal" tone="onPrimary" size={16} />}>
+    <TimelineItem isLast marker={<Icon name="flag" tone="onPrimary" size={14} />}>
       <RouteRow
         testID="goal-route"
         route={goal}

@@ -23,7 +23,7 @@ export function SetGoalButton({ route }: { route: Route }) {
     <Button
       kind="link"
       testID="set-goal"
-      icon="goal"
+      icon="flag"
       label={t(isGoal ? 'goal.seePlan' : 'goal.set')}
       onPress={openPlan}
     />

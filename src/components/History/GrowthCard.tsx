@@ -41,12 +41,12 @@ export const GrowthCard = memo(function GrowthCard({ snapshots }: { snapshots: S
         <Row gap="none" style={styles.dateLine}>
           <SoftText style={layout.fill}>{format.date(shown.date)}</SoftText>
           <IconButton
-            icon="chevron-left"
+            icon="chevron-back"
             label={t('history.earlier')}
             {...stepTo(snapshots[place - 1])}
           />
           <IconButton
-            icon="chevron-right"
+            icon="chevron-forward"
             label={t('history.later')}
             {...stepTo(snapshots[place + 1])}
           />

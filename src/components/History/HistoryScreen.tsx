@@ -62,7 +62,11 @@ export function HistoryScreen() {
           </Stack>
         }
         ListEmptyComponent={
-          <EmptyState icon="graph" title={t('history.emptyTitle')} body={t('history.emptyBody')}>
+          <EmptyState
+            icon="analytics"
+            title={t('history.emptyTitle')}
+            body={t('history.emptyBody')}
+          >
             <LogHikeButton />
             <ImportButton />
           </EmptyState>

@@ -29,7 +29,7 @@ export function WhatChanged({ change }: { change: Change }) {
       <Row style={styles.dateLine}>
         <CardTitle style={layout.fill}>{t(`insight.changed.${kind}`)}</CardTitle>
         <IconButton
-          icon="x"
+          icon="close"
           label={t('common.close')}
           onPress={() => dispatch(changeDismissed())}
         />
@@ -51,7 +51,7 @@ export function WhatChanged({ change }: { change: Change }) {
           })}
         </Note>
       ))}
-      {addsRetreat && <Note icon="thumbsup">{t('insight.changed.retreatCounts')}</Note>}
+      {addsRetreat && <Note icon="thumbs-up-outline">{t('insight.changed.retreatCounts')}</Note>}
       <ChipShelf
         title={t('insight.changed.newCards')}
         chips={newCards.map((card) => ({

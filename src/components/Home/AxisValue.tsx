@@ -27,7 +27,7 @@ export function AxisValue({ axis, value }: { axis: Axis; value: number }) {
           {formatPoints(value)}
         </Text>
       </View>
-      <Icon name="chevron-right" tone="outline" size={size.smallIcon} />
+      <Icon name="chevron-forward" tone="outline" size={size.smallIcon} />
     </Touchable>
   );
 }

@@ -35,7 +35,7 @@ export function LevelCard() {
         <IconButton
           tile
           testID="share-profile"
-          icon="share-android"
+          icon="share-social"
           label={t('home.shareCard')}
           onPress={() => navigation.navigate('CardPreview', {})}
         />

@@ -6,6 +6,11 @@ export function ImportButton() {
   const { t } = useWords();
   const startImport = useStartImport();
   return (
-    <Button kind="outline" icon="download" label={t('transfer.import')} onPress={startImport} />
+    <Button
+      kind="outline"
+      icon="download-outline"
+      label={t('transfer.import')}
+      onPress={startImport}
+    />
   );
 }

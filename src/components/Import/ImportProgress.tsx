@@ -19,7 +19,7 @@ export function ImportProgress({ files, parsedCount }: Props) {
 
   return (
     <Body>
-      <EmptyState icon="download" title={title} body={t('transfer.nothingYet')}>
+      <EmptyState icon="download-outline" title={title} body={t('transfer.nothingYet')}>
         <Bar
           role="progressbar"
           aria-label={title}

@@ -40,7 +40,7 @@ export function ParseErrorRow({ error }: { error: FileError }) {
           {t('transfer.quoted', { text: cellText })}
         </Text>
       ) : null}
-      <Note icon="alert-fill" tone="challenging">
+      <Note icon="alert-circle" tone="challenging">
         {describeCause(cause, words)}
       </Note>
     </Card>

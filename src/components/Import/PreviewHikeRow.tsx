@@ -50,14 +50,14 @@ export const PreviewHikeRow = memo(function PreviewHikeRow({
         <PreviewHikeSummary hike={hike} />
       </Checkbox>
       <IconButton
-        icon="pencil"
+        icon="create-outline"
         label={t('transfer.change')}
         onPress={() => onEdit(hike)}
         style={styles.editButton}
       />
       {needsChoice &&
         hike.ambiguities.map(({ cause, cellText = '' }) => (
-          <Note key={cause} icon="question" tone="stretch">
+          <Note key={cause} icon="help-circle-outline" tone="stretch">
             {t(`transfer.ambiguity.${cause}`, { cellText })}
           </Note>
         ))}

@@ -18,7 +18,7 @@ export function DeleteHike({ id, onDeleted }: { id: string; onDeleted(): void })
     <>
       <IconButton
         testID="hike-delete"
-        icon="trash"
+        icon="trash-outline"
         tone="challenging"
         label={t('hike.delete')}
         onPress={() => setIsAsking(true)}

@@ -7,7 +7,7 @@ function useLogHike() {
   const { t } = useWords();
   const navigation = useNavigation();
   return {
-    icon: 'plus',
+    icon: 'add',
     label: t('common.logHike'),
     onPress: () => navigation.navigate('LogHike', {}),
   } as const;

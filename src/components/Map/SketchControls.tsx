@@ -7,10 +7,10 @@ import { MOST_ZOOM } from './viewport';
 
 const STEP = 1 / 3;
 const MOVES = [
-  { towards: 'west', icon: 'arrow-left', by: { x: -STEP, y: 0 } },
+  { towards: 'west', icon: 'arrow-back', by: { x: -STEP, y: 0 } },
   { towards: 'north', icon: 'arrow-up', by: { x: 0, y: -STEP } },
   { towards: 'south', icon: 'arrow-down', by: { x: 0, y: STEP } },
-  { towards: 'east', icon: 'arrow-right', by: { x: STEP, y: 0 } },
+  { towards: 'east', icon: 'arrow-forward', by: { x: STEP, y: 0 } },
 ] as const;
 
 interface Props {
@@ -26,13 +26,13 @@ export function SketchControls({ zoom, onZoom, onMove }: Props) {
   return (
     <Row gap="none" style={useStyles().controls}>
       <IconButton
-        icon="dash"
+        icon="remove"
         label={t('map.zoomOut')}
         disabled={zoom === 1}
         onPress={() => onZoom(1 / 2)}
       />
       <IconButton
-        icon="plus"
+        icon="add"
         label={t('map.zoomIn')}
         disabled={zoom === MOST_ZOOM}
         onPress={() => onZoom(2)}

@@ -14,7 +14,7 @@ export function GradeAndSources({ route }: { route: Route }) {
         {route.gradeFrom === 'estimated' && <SoftText>{t('detail.estimatedGrade')}</SoftText>}
       </Row>
       <Text>{t(`terms.gradeMeaning.${route.grade}`)}</Text>
-      <Note icon="sun">{t('detail.gradeAssumes')}</Note>
+      <Note icon="snow">{t('detail.gradeAssumes')}</Note>
       <Divider />
       <CardTitle>{t('detail.aboutData')}</CardTitle>
       <SoftText>{language === 'ja' ? route.dataNoteJa : route.dataNote}</SoftText>

@@ -32,7 +32,7 @@ export function PastHikesCard({ route }: { route: Route }) {
         {hikes.slice(0, visibleCount).map((hike) => (
           <MenuItem
             key={hike.id}
-            icon={hike.outcome === 'summit' ? 'check-circle' : 'reply'}
+            icon={hike.outcome === 'summit' ? 'flag' : 'arrow-back'}
             label={format.date(hike.date)}
             help={hikeInWords(t, hike)}
             onPress={() => navigation.navigate('LogHike', { hikeId: hike.id })}

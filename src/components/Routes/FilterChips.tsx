@@ -24,7 +24,7 @@ export function FilterChips() {
     <Chip
       onPage
       testID={`filter-${sheet}`}
-      icon="chevron-down"
+      icon="caret-down"
       label={label}
       isChosen={isChosen}
       onPress={() => setOpened(sheet)}

@@ -66,7 +66,7 @@ export const RouteList = memo(function RouteList({ query, onQueryChange }: Props
         </>
       }
       ListEmptyComponent={
-        <EmptyState icon="milestone" title={t('routes.noMatch')} body={t('routes.noMatchHelp')}>
+        <EmptyState icon="trail-sign" title={t('routes.noMatch')} body={t('routes.noMatchHelp')}>
           <Button label={t('routes.clearFilters')} onPress={clearFilters} />
         </EmptyState>
       }

@@ -74,13 +74,13 @@ export const RouteListRow = memo(function RouteListRow({ route }: { route: Route
             aria-label={t('routes.summited')}
             style={[styles.mark, styles.summitedMark]}
           >
-            <Icon name="check-circle-fill" tone="accent" size={16} />
+            <Icon name="flag" tone="accent" size={14} />
           </View>
         )}
         {isPicked && (
           <View role="img" aria-label={t('compare.picked')} style={styles.pickedFrame}>
             <View style={styles.mark}>
-              <Icon name="arrow-switch" tone="accent" size={16} />
+              <Icon name="checkmark" tone="accent" size={16} />
             </View>
           </View>
         )}

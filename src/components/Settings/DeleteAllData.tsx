@@ -35,7 +35,7 @@ function DeleteDialog({ onClose }: { onClose(): void }) {
     >
       <Button
         kind="outline"
-        icon="archive"
+        icon="save-outline"
         label={t('settings.backUpFirst')}
         onPress={exportBackup}
       />
@@ -60,7 +60,7 @@ export function DeleteAllData() {
         <MenuItem
           isDestructive
           testID="delete-all"
-          icon="trash"
+          icon="trash-outline"
           label={t('settings.deleteAll')}
           onPress={() => setIsAsking(true)}
         />

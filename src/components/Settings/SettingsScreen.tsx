@@ -32,25 +32,25 @@ export function SettingsScreen() {
         <Menu>
           <MenuItem
             testID="open-calculation"
-            icon="number"
+            icon="calculator-outline"
             label={t('calculation.title')}
             onPress={() => navigate('Calculation')}
           />
           <MenuItem
             testID="open-safety"
-            icon="alert"
+            icon="warning-outline"
             label={t('common.safety.title')}
             onPress={() => navigate('Safety')}
           />
           <MenuItem
             testID="open-privacy"
-            icon="shield-check"
+            icon="shield-checkmark-outline"
             label={t('settings.privacy.title')}
             onPress={() => navigate('Privacy')}
           />
           <MenuItem
             testID="replay-onboarding"
-            icon="sync"
+            icon="refresh"
             label={t('settings.replayOnboarding')}
             onPress={() => navigate('Onboarding')}
           />

@@ -29,21 +29,21 @@ export function TransferMenu() {
     <Menu>
       <MenuItem
         testID="export-backup"
-        icon="archive"
+        icon="save-outline"
         label={t('transfer.exportBackup')}
         help={backupStatus}
         onPress={exportBackup}
       />
       <MenuItem
         testID="export-csv"
-        icon="table"
+        icon="grid-outline"
         label={t('transfer.exportCsv')}
         help={t('transfer.exportCsvHelp')}
         onPress={exportCsv}
       />
       <MenuItem
         testID="import-files"
-        icon="download"
+        icon="download-outline"
         label={t('transfer.import')}
         help={t('transfer.importHelp')}
         onPress={startImport}

@@ -12,7 +12,11 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
     <Page>
       <Header title={t('terms.appName')} />
       <Body>
-        <EmptyState icon="alert-fill" title={t('trouble.crashTitle')} body={t('trouble.crashBody')}>
+        <EmptyState
+          icon="alert-circle"
+          title={t('trouble.crashTitle')}
+          body={t('trouble.crashBody')}
+        >
           <Button label={t('trouble.backToHome')} onPress={() => resetErrorBoundary()} />
         </EmptyState>
       </Body>

@@ -51,7 +51,7 @@ export function UnreadableScreen() {
         {damage.map(({ key, text }) => (
           <EmptyState
             key={key}
-            icon="alert-fill"
+            icon="alert-circle"
             title={t(`trouble.unreadable.${key}`)}
             body={t(text === null ? 'trouble.readFailed' : 'trouble.damaged')}
           >

@@ -20,9 +20,9 @@ export function Checkbox({ isChecked, onChange, children }: Props) {
       style={useStyles().toggle}
     >
       <Icon
-        name={isChecked ? 'check-circle-fill' : 'circle'}
+        name={isChecked ? 'checkbox' : 'square-outline'}
         tone={isChecked ? 'accent' : 'outline'}
-        size={24}
+        size={26}
       />
       <View style={layout.fill}>{children}</View>
     </Touchable>

@@ -42,7 +42,7 @@ export function SearchBox({ query, onChange, testID }: Props) {
       />
       {query !== '' && (
         <IconButton
-          icon="x-circle-fill"
+          icon="close-circle"
           tone="soft"
           label={t('routes.clearSearch')}
           onPress={() => onChange('')}

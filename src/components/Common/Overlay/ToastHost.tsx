@@ -14,7 +14,7 @@ function Message({ type, text1, isVisible }: ToastConfigParams<unknown>) {
     <View aria-live="polite" style={styles.toastLane}>
       {isVisible && (
         <Row role="alert" gap="md" style={styles.toast}>
-          <Icon name={type === 'error' ? 'alert-fill' : 'check-circle-fill'} tone="background" />
+          <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} tone="background" />
           <Text variant="small" tone="background" style={layout.fill}>
             {text1}
           </Text>

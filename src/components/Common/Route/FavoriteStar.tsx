@@ -13,7 +13,7 @@ export function FavoriteStar({ route, style }: { route: Route; style?: ViewStyle
   const isFavorite = useAppSelector((state) => selectFavoriteIds(state).has(route.id));
   return (
     <IconButton
-      icon={isFavorite ? 'star-fill' : 'star'}
+      icon={isFavorite ? 'star' : 'star-outline'}
       tone={isFavorite ? 'accent' : 'outline'}
       label={t(isFavorite ? 'routes.unstar' : 'routes.star', { name: fullName(route, language) })}
       onPress={() => save(toggleFavorite(route.id))}

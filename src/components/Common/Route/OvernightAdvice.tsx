@@ -6,5 +6,5 @@ import { Note } from '../Note';
 export function OvernightAdvice({ route }: { route: Route }) {
   const { t } = useWords();
   if (!isOvernightAdvised(route)) return null;
-  return <Note icon="moon">{t('insight.stayANight')}</Note>;
+  return <Note icon="moon-outline">{t('insight.stayANight')}</Note>;
 }

@@ -18,7 +18,7 @@ function Thumbnail({ route }: { route: Route | undefined }) {
   if (route) return <Ridge route={route} aspect={THUMBNAIL_ASPECT} style={styles.thumbnail} />;
   return (
     <View style={[styles.thumbnail, layout.centred]}>
-      <Icon name="question" tone="soft" size={32} />
+      <Icon name="help-circle-outline" tone="soft" size={32} />
     </View>
   );
 }
