@@ -17,5 +17,6 @@ export const downloads: Sharing = {
     const objectUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
     downloadUrl(name, objectUrl);
     URL.revokeObjectURL(objectUrl);
+    return 'completed';
   },
 };

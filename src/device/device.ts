@@ -29,10 +29,10 @@ export interface TextFile {
   text: string;
 }
 
-/** Phones don't tell a cancelled share from a finished one: both resolve. */
 export interface Sharing {
   shareImage(view: View, image: ImageFile): Promise<void>;
-  shareText(file: TextFile): Promise<void>;
+  /** Resolves to `unknown` if a cancelled share cannot be told from a completed one, as on phones. */
+  shareText(file: TextFile): Promise<'completed' | 'unknown'>;
 }
 
 export interface PickedFile {

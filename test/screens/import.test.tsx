@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressTestId, pressText, renderApp } from '../support/renderApp';
+import { advanceTime, pressLabel, pressTestId, pressText, renderApp } from '../support/renderApp';
 
 const CSV_BYTES = new Uint8Array(Buffer.from('date,route\n2025-04-06,Kumotori'));
 
@@ -48,4 +48,12 @@ test('cancelling stops before the next file is read', async () => {
   await pressText('Cancel');
   await advanceTime(5000);
   expect(readFile).toHaveBeenCalledTimes(1);
+});
+
+test('closing a changed edit sheet asks for a confirmation', async () => {
+  await startImport([createPickedFile()]);
+  await pressLabel('Change');
+  await pressText('Overnight');
+  await pressText('Cancel');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ export function ColumnHead({ column, route, other }: Props) {
     <>
       {route ? (
         <RouteTile {...target} route={route} style={styles.column}>
-          <View role="img" aria-label={t('compare.swap')} style={styles.swap}>
+          <View accessible role="img" aria-label={t('compare.swap')} style={styles.swap}>
             <Icon name="swap-horizontal" tone="primary" />
           </View>
           <FitCaveat route={route} />

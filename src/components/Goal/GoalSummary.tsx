@@ -7,6 +7,7 @@ import type { Plan } from '../../services/goal/plan';
 import { formatPoints, POINT } from '../../services/points';
 import { needsOf } from '../../services/requirements';
 import type { Route } from '../../services/route';
+import { LiveRegion } from '../Common/LiveRegion';
 import { SoftText, Text } from '../Common/Text';
 import { ClimbChart } from './ClimbChart';
 import { useStyles } from './style';
@@ -45,7 +46,7 @@ export function GoalSummary({ goal, plan }: { goal: Route; plan: Plan | undefine
         </SoftText>
       </View>
       <ClimbChart plan={plan} />
-      <View aria-live="polite">
+      <LiveRegion announcement={status}>
         <Text testID="goal-status" variant="name" tone="onDeep">
           {status}
         </Text>
@@ -55,7 +56,7 @@ export function GoalSummary({ goal, plan }: { goal: Route; plan: Plan | undefine
               {shortfall}
             </SoftText>
           ))}
-      </View>
+      </LiveRegion>
       <SoftText variant="caption" tone="softOnDeep">
         {t('common.safety.guide')}
       </SoftText>

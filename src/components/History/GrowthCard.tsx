@@ -37,7 +37,7 @@ export const GrowthCard = memo(function GrowthCard({ snapshots }: { snapshots: S
 
   return (
     <Card>
-      <Stack testID="chart-values" aria-live="polite">
+      <Stack testID="chart-values" aria-live="polite" collapsable={false}>
         <Row gap="none" style={styles.dateLine}>
           <SoftText style={layout.fill}>{format.date(shown.date)}</SoftText>
           <IconButton

@@ -9,6 +9,7 @@ import { changeDismissed } from '../../store/lastChangeSlice';
 import { cardName } from '../Cards/cardWords';
 import { IconButton } from '../Common/IconButton';
 import { Card, Row } from '../Common/Layout';
+import { LiveRegion } from '../Common/LiveRegion';
 import { Note } from '../Common/Note';
 import { CardTitle, SoftText } from '../Common/Text';
 import { StandingChange } from '../Common/Values/StandingChange';
@@ -23,11 +24,14 @@ export function WhatChanged({ change }: { change: Change }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { kind, before, after, falls, addsRetreat, newCards, nowInReach } = change;
+  const title = t(`insight.changed.${kind}`);
 
   return (
-    <Card testID="what-changed" aria-live="polite" style={styles.change}>
+    <Card testID="what-changed" style={styles.change}>
       <Row style={styles.dateLine}>
-        <CardTitle style={layout.fill}>{t(`insight.changed.${kind}`)}</CardTitle>
+        <LiveRegion announcement={title} style={layout.fill}>
+          <CardTitle>{title}</CardTitle>
+        </LiveRegion>
         <IconButton
           icon="close"
           label={t('common.close')}

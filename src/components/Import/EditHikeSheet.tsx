@@ -1,8 +1,11 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useWords } from '../../i18n/useWords';
 import type { PreviewHike } from '../../services/transfer/preview';
 import { Body } from '../Common/Body';
 import { Button } from '../Common/Button';
 import { Sheet } from '../Common/Overlay/Sheet';
+import { DiscardDialog } from '../LogHike/DiscardDialog';
 import { HikeFields } from '../LogHike/HikeFields';
 import { useHikeFields } from '../LogHike/useHikeFields';
 
@@ -15,6 +18,12 @@ interface Props {
 export function EditHikeSheet({ hike, onChange, onClose }: Props) {
   const { t } = useWords();
   const { fieldProps, scrollViewRef, validateFields } = useHikeFields(hike.details);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (shallowEqual(fieldProps.details, hike.details)) onClose();
+    else setIsConfirmingDiscard(true);
+  }
 
   function applyEdit() {
     const details = validateFields(hike.details.date);
@@ -24,7 +33,7 @@ export function EditHikeSheet({ hike, onChange, onClose }: Props) {
   }
 
   return (
-    <Sheet tall hasFooter title={t('hike.editTitle')} onClose={onClose}>
+    <Sheet tall hasFooter title={t('hike.editTitle')} onClose={requestClose}>
       <Body
         ref={scrollViewRef}
         footer={
@@ -33,6 +42,9 @@ export function EditHikeSheet({ hike, onChange, onClose }: Props) {
       >
         <HikeFields {...fieldProps} />
       </Body>
+      {isConfirmingDiscard && (
+        <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
     </Sheet>
   );
 }

@@ -34,7 +34,7 @@ export function ImportPreview({ files }: { files: readonly ParsedFile[] }) {
   const [initialHikes] = useState(() => buildPreview(files, storedHikes, randomUUID));
   const [hikes, setHikes] = useState(initialHikes);
   const [editedHike, setEditedHike] = useState<PreviewHike>();
-  const { leave, discardDialog } = useDiscardGuard(hikes !== initialHikes);
+  const { leaveScreen, discardDialog } = useDiscardGuard(hikes !== initialHikes);
 
   const selectedCount = hikes.filter((hike) => hike.isSelected).length;
   const hasChanges = selectedCount + newFavoriteCount + newSettingCount > 0;
@@ -50,7 +50,7 @@ export function ImportPreview({ files }: { files: readonly ParsedFile[] }) {
       'success',
       selectedCount > 0 ? t('transfer.added', { count: selectedCount }) : t('transfer.restored'),
     );
-    leave(backToTab('History'));
+    leaveScreen(backToTab('History'));
   }
 
   function getConfirmLabel() {

@@ -33,6 +33,8 @@ export function HikeFields({ details, faults, onChange }: FieldsProps) {
       >
         <TextBox
           multiline
+          // On iOS, the parent ScrollView follows the caret only if the input does not scroll.
+          scrollEnabled={false}
           testID="hike-note"
           label={t('hike.note')}
           isFaulty={!!faults.note}

@@ -28,9 +28,9 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
       stored,
       routeId: params.routeId,
     });
-  const { leave, discardDialog } = useDiscardGuard(isDirty);
+  const { leaveScreen, discardDialog } = useDiscardGuard(isDirty);
 
-  const toHistory = () => leave(backToTab('History'));
+  const toHistory = () => leaveScreen(backToTab('History'));
   // A second tap can land after the save, while the screen slides away.
   const saveAndLeave = () => navigation.isFocused() && submitForm(toHistory);
   const saveAndStay = () =>

@@ -1,34 +1,28 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useWords } from '../../i18n/useWords';
-import { Dialog } from '../Common/Overlay/Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
-/** Asks before unsaved changes are left behind, however the hiker leaves the screen. */
+/** While `isDirty`, any navigation that would remove the screen needs a confirmation. */
 export function useDiscardGuard(isDirty: boolean) {
-  const { t } = useWords();
   const navigation = useNavigation();
-  const isDone = useRef(false);
-  const [heldBack, setHeldBack] = useState<NavigationAction>();
+  const isBypassed = useRef(false);
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (isDone.current) navigation.dispatch(action);
-    else setHeldBack(action);
+    if (isBypassed.current) navigation.dispatch(action);
+    else setPendingAction(action);
   });
 
   return {
-    /** Leaves without asking, once the form's work is done. */
-    leave(action: NavigationAction) {
-      isDone.current = true;
+    /** Dispatches `action` without the confirmation. */
+    leaveScreen(action: NavigationAction) {
+      isBypassed.current = true;
       navigation.dispatch(action);
     },
-    discardDialog: heldBack && (
-      <Dialog
-        title={t('hike.discardTitle')}
-        body={t('hike.discardBody')}
-        cancelLabel={t('hike.keepEditing')}
-        confirmLabel={t('hike.discard')}
-        onConfirm={() => navigation.dispatch(heldBack)}
-        onClose={() => setHeldBack(undefined)}
+    discardDialog: pendingAction && (
+      <DiscardDialog
+        onConfirm={() => navigation.dispatch(pendingAction)}
+        onClose={() => setPendingAction(undefined)}
       />
     ),
   };

@@ -23,7 +23,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const showSavedToast = useSavedToast();
   const [step, setStep] = useState(0);
   const { fieldProps, isDirty, scrollViewRef, submitForm } = useHikeForm({});
-  const { leave, discardDialog } = useDiscardGuard(isDirty);
+  const { leaveScreen, discardDialog } = useDiscardGuard(isDirty);
   const panel = PANELS[step];
 
   // If this write fails, the hiker still gets in, and onboarding shows again at the next launch.
@@ -37,7 +37,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
     submitForm(async () => {
       showSavedToast();
       await markDone();
-      leave(backToTab('Home'));
+      leaveScreen(backToTab('Home'));
     });
 
   return (

@@ -10,6 +10,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Footer } from '../Common/Body';
 import { Button } from '../Common/Button';
+import { LiveRegion } from '../Common/LiveRegion';
 import { Text } from '../Common/Text';
 import { useStyles } from './style';
 
@@ -40,11 +41,14 @@ export function CompareBar() {
   }
 
   const prompt = first ? t('compare.pickOneMore', { name: first }) : t('compare.pickTwo');
+  const status = first && second ? t('compare.pair', { first, second }) : prompt;
   return (
     <Footer>
-      <Text variant="small" bold aria-live="polite" style={styles.barText}>
-        {first && second ? t('compare.pair', { first, second }) : prompt}
-      </Text>
+      <LiveRegion announcement={status} style={styles.barText}>
+        <Text variant="small" bold>
+          {status}
+        </Text>
+      </LiveRegion>
       <Button
         grow
         kind="outline"

@@ -12,6 +12,7 @@ import { Button } from '../Common/Button';
 import { EmptyState } from '../Common/EmptyState';
 import { Row } from '../Common/Layout';
 import { List } from '../Common/List';
+import { LiveRegion } from '../Common/LiveRegion';
 import { SoftText } from '../Common/Text';
 import { layout } from '../Common/style';
 import { useSave } from '../Common/useSave';
@@ -53,7 +54,9 @@ export const RouteList = memo(function RouteList({ query, onQueryChange }: Props
           <FilterChips />
           <Row wrap spread>
             <Row wrap gap="md" style={layout.shrink}>
-              <SoftText aria-live="polite">{t('routes.count', { count: routes.length })}</SoftText>
+              <LiveRegion>
+                <SoftText>{t('routes.count', { count: routes.length })}</SoftText>
+              </LiveRegion>
               {hasFilters && routes.length > 0 && (
                 <Button kind="link" label={t('routes.clearFilters')} onPress={clearFilters} />
               )}

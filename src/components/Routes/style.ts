@@ -9,8 +9,15 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  rowTarget: { flexDirection: 'row', paddingRight: size.touch - space.lg },
-  star: { position: 'absolute', top: 0, right: 0 },
+  rowTarget: { flexDirection: 'row', paddingRight: size.touch - space.sm },
+  // On Android, gesture-handler passes touches through a view that has no background.
+  star: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
   facts: { marginTop: space.hair },
   pickedFrame: {
     position: 'absolute',

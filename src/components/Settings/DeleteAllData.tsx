@@ -9,13 +9,13 @@ import { TextBox } from '../Common/Form/TextBox';
 import { Menu, MenuItem } from '../Common/Menu';
 import { Dialog } from '../Common/Overlay/Dialog';
 import { useSave } from '../Common/useSave';
-import { useExport } from './useExport';
+import { useBackupExport } from './useBackupExport';
 
 function DeleteDialog({ onClose }: { onClose(): void }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const save = useSave();
-  const { exportBackup } = useExport();
+  const { exportBackup, backupPrompt } = useBackupExport();
   const [typed, setTyped] = useState('');
   const word = t('settings.deleteWord');
   const prompt = t('settings.typeToConfirm', { word });
@@ -39,6 +39,7 @@ function DeleteDialog({ onClose }: { onClose(): void }) {
         label={t('settings.backUpFirst')}
         onPress={exportBackup}
       />
+      {backupPrompt}
       <Field label={prompt}>
         <TextBox
           testID="delete-word"

@@ -3,9 +3,11 @@ import { useWords } from '../../i18n/useWords';
 import { localDate } from '../../services/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectHikeCountSinceBackup, selectLastBackupAt } from '../../store/selectors';
+import { Card } from '../Common/Layout';
 import { Menu, MenuItem } from '../Common/Menu';
 import { useStartImport } from '../Import/useStartImport';
-import { useExport } from './useExport';
+import { useBackupExport } from './useBackupExport';
+import { useCsvExport } from './useCsvExport';
 
 function useBackupStatus(): string {
   const { t, format } = useWords();
@@ -22,32 +24,36 @@ function useBackupStatus(): string {
 export function TransferMenu() {
   const { t } = useWords();
   const backupStatus = useBackupStatus();
-  const { exportBackup, exportCsv } = useExport();
+  const { exportBackup, backupPrompt } = useBackupExport();
+  const exportCsv = useCsvExport();
   const startImport = useStartImport();
 
   return (
-    <Menu>
-      <MenuItem
-        testID="export-backup"
-        icon="save-outline"
-        label={t('transfer.exportBackup')}
-        help={backupStatus}
-        onPress={exportBackup}
-      />
-      <MenuItem
-        testID="export-csv"
-        icon="grid-outline"
-        label={t('transfer.exportCsv')}
-        help={t('transfer.exportCsvHelp')}
-        onPress={exportCsv}
-      />
-      <MenuItem
-        testID="import-files"
-        icon="download-outline"
-        label={t('transfer.import')}
-        help={t('transfer.importHelp')}
-        onPress={startImport}
-      />
-    </Menu>
+    <>
+      {backupPrompt && <Card>{backupPrompt}</Card>}
+      <Menu>
+        <MenuItem
+          testID="export-backup"
+          icon="save-outline"
+          label={t('transfer.exportBackup')}
+          help={backupStatus}
+          onPress={exportBackup}
+        />
+        <MenuItem
+          testID="export-csv"
+          icon="grid-outline"
+          label={t('transfer.exportCsv')}
+          help={t('transfer.exportCsvHelp')}
+          onPress={exportCsv}
+        />
+        <MenuItem
+          testID="import-files"
+          icon="download-outline"
+          label={t('transfer.import')}
+          help={t('transfer.importHelp')}
+          onPress={startImport}
+        />
+      </Menu>
+    </>
   );
 }

@@ -2,13 +2,19 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import type { Network } from '../device';
 
 // Either field is undefined while the phone doesn't know yet.
-const saysOffline = ({ isConnected, isInternetReachable }: NetworkState) =>
+const isOfflineState = ({ isConnected, isInternetReachable }: NetworkState) =>
   isConnected === false || isInternetReachable === false;
 
 export const network: Network = {
-  isOffline: () => getNetworkStateAsync().then(saysOffline, () => false),
+  isOffline: () => getNetworkStateAsync().then(isOfflineState, () => false),
   watch(onChange) {
-    const subscription = addNetworkStateListener((state) => onChange(saysOffline(state)));
+    let wasOffline: boolean | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android also emits an event when only the signal strength changes.
+      const isOffline = isOfflineState(state);
+      if (isOffline !== wasOffline) onChange(isOffline);
+      wasOffline = isOffline;
+    });
     return () => subscription.remove();
   },
 };

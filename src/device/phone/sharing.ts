@@ -1,43 +1,49 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import type { Sharing } from '../device';
 
-export function createSharing(): Sharing {
-  // The receiving app may read a file after the sheet has closed, so it is kept to the next share.
-  let releasePrevious: (() => void) | undefined;
-
-  function release() {
-    const due = releasePrevious;
-    releasePrevious = undefined;
-    due?.();
+function deleteExports(exportDirectory: Directory) {
+  try {
+    if (exportDirectory.exists) exportDirectory.delete();
+  } catch {
+    // A failed cleanup must not prevent the launch. The next launch retries it.
   }
+}
+
+/**
+ * The receiving app may read a file after the share sheet closes. An image is therefore kept until
+ * the next image is shared, and an export until the next launch.
+ */
+export function createSharing(): Sharing {
+  const exportDirectory = new Directory(Paths.cache, 'exports');
+  let previousCapturePath: string | undefined;
+  deleteExports(exportDirectory);
 
   return {
     async shareImage(view, { name, widthPx, heightPx }) {
-      release();
-      // iOS takes the size in points, and Android in pixels.
-      const unit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-      const captured = await captureRef(view, {
+      // captureRef takes `width` and `height` in points on iOS, and in pixels on Android.
+      const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+      const capturePath = await captureRef(view, {
         format: 'png',
         result: 'tmpfile',
         fileName: name,
-        width: widthPx / unit,
-        height: heightPx / unit,
+        width: widthPx / pixelsPerUnit,
+        height: heightPx / pixelsPerUnit,
       });
-      releasePrevious = () => releaseCapture(captured);
-      // iOS returns a bare path.
-      await shareAsync(captured.replace(/^\//, 'file:///'), { mimeType: 'image/png' });
+      if (previousCapturePath) releaseCapture(previousCapturePath);
+      previousCapturePath = capturePath;
+      // On iOS, `capturePath` has no URL scheme.
+      await shareAsync(capturePath.replace(/^\//, 'file:///'), { mimeType: 'image/png' });
     },
 
     async shareText({ name, mimeType, text }) {
-      release();
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
+      const file = new File(exportDirectory, name);
+      file.create({ intermediates: true, overwrite: true });
       file.write(text);
-      releasePrevious = () => file.exists && file.delete();
       await shareAsync(file.uri, { mimeType });
+      return 'unknown';
     },
   };
 }

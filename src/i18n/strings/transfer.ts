@@ -4,6 +4,9 @@ import { bilingual } from '../bilingual';
 export const transfer = bilingual(
   {
     exportBackup: 'Export a backup',
+    backupPrompt: 'Did you save the backup file?',
+    backupSaved: 'Yes',
+    backupNotSaved: 'No',
     neverBackedUp: 'No backup yet',
     lastBackup: 'Last made {{date}}',
     newerHikes_one: '{{count}} hike is newer',
@@ -80,6 +83,9 @@ export const transfer = bilingual(
   },
   {
     exportBackup: 'バックアップを書き出す',
+    backupPrompt: 'バックアップファイルを保存しましたか？',
+    backupSaved: 'はい',
+    backupNotSaved: 'いいえ',
     neverBackedUp: 'バックアップはまだありません',
     lastBackup: '前回 {{date}}',
     newerHikes_other: 'その後の山行 {{count}}件',

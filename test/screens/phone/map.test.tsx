@@ -75,6 +75,14 @@ test('after the tile timeout, the sketch replaces the map', async () => {
   expectOfflineSketch();
 });
 
+test('a repeated online event does not undo the tile timeout', async () => {
+  await openRouteDetail();
+  emitNetworkState({ isConnected: true });
+  await advanceTime(TILE_TIMEOUT_MS);
+  emitNetworkState({ isConnected: true });
+  expectOfflineSketch();
+});
+
 test('a pan gesture restarts the tile timeout', async () => {
   await openRouteDetail();
   await advanceTime(TILE_TIMEOUT_MS * 0.75);

@@ -3,8 +3,9 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { createPhone } from '../../../src/device/phone/phone';
 import { logOf } from '../../support/hikes';
-import { pressTestId } from '../../support/renderApp';
+import { pressTestId, pressText } from '../../support/renderApp';
 import { renderPhone } from '../../support/renderPhone';
 
 const SHARE_ERROR = 'Couldn’t share. Please try again.';
@@ -84,6 +85,25 @@ describe('a backup', () => {
     });
     const [uri] = shareAsync.mock.lastCall;
     expect(JSON.parse(await new File(uri).text()).hikes).toEqual(hikes);
+  });
+
+  test('is not recorded as made after a cancelled share', async () => {
+    await pressTestId('export-backup');
+    await pressText('No');
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  });
+
+  test('is recorded as made once the user confirms that it was saved', async () => {
+    await pressTestId('export-backup');
+    await pressText('Yes');
+    expect(screen.getByText('Last made 11 Oct 2026')).toBeOnTheScreen();
+  });
+
+  test('leaves no temporary file after the next launch', async () => {
+    await pressTestId('export-backup');
+    const [uri] = shareAsync.mock.lastCall;
+    createPhone();
+    expect(new File(uri).exists).toBe(false);
   });
 
   test('is not recorded as made if sharing fails', async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row, Stack } from '../Layout';
+import { LiveRegion } from '../LiveRegion';
 import { SoftText } from '../Text';
 
 interface Props {
@@ -18,9 +19,11 @@ export function Field({ label, aside, fault, children }: Props) {
       </Row>
       {children}
       {fault !== undefined && (
-        <SoftText role="alert" aria-live="assertive" tone="challenging">
-          {fault}
-        </SoftText>
+        <LiveRegion announcement={fault}>
+          <SoftText role="alert" tone="challenging">
+            {fault}
+          </SoftText>
+        </LiveRegion>
       )}
     </Stack>
   );

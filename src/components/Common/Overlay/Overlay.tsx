@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../theme/tokens';
 import { Deferred } from '../Deferred';
@@ -16,6 +16,10 @@ interface Props {
 export function Overlay({ label, place, onClose, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+
+  // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent

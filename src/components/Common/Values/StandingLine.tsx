@@ -12,7 +12,7 @@ export function StandingLine({ standing }: { standing: Standing }) {
   const { t, format } = useWords();
   const level = format.level(standing.level);
   return (
-    <Row wrap role="img" aria-label={`${level}, ${valuesInWords(t, standing)}`}>
+    <Row wrap accessible role="img" aria-label={`${level}, ${valuesInWords(t, standing)}`}>
       <Text variant="tag">{level}</Text>
       {AXES.map((axis) => (
         <Text key={axis} variant="tag" tone={axis}>

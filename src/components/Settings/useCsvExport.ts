@@ -1,0 +1,21 @@
+import { useWords } from '../../i18n/useWords';
+import { today } from '../../services/dates';
+import { serializeCsv } from '../../services/transfer/csv/serializeCsv';
+import { useAppStore } from '../../store/hooks';
+import { selectGrowth } from '../../store/selectors';
+import { useShare } from '../Common/useShare';
+
+export function useCsvExport() {
+  const { language } = useWords();
+  const store = useAppStore();
+  const [share] = useShare();
+
+  return () =>
+    share((sharing) =>
+      sharing.shareText({
+        name: `mitsumine-hikes-${today()}.csv`,
+        mimeType: 'text/csv',
+        text: serializeCsv(selectGrowth(store.getState()).hikes, language),
+      }),
+    );
+}
