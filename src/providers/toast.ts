@@ -8,6 +8,8 @@ export function showToast(type: keyof typeof SHOWN_MS, message: string) {
   announceOnIos(message);
 }
 
+export const hideToast = () => Toast.hide();
+
 /** iOS has no live regions, so there a change has to be spoken outright. */
 export function announceOnIos(message: string) {
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);

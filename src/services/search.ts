@@ -18,7 +18,9 @@ const getSearchText = weakMapMemoize((route: Route) =>
 /** Routes whose names hold every word of the query, in kanji, kana or romaji. */
 export function searchRoutes(routes: readonly Route[], query: string): readonly Route[] {
   if (!query.trim()) return routes;
-  const words = wordsOf(query).map((word) => [word, toHiragana(word)].map(spellingKey));
+  const words = wordsOf(query.replace(/^\s*(mt|mount)[.\s]+(?=\w)/i, '')).map((word) =>
+    [word, toHiragana(word)].map(spellingKey),
+  );
   if (!words.length) return [];
   return routes.filter((route) =>
     words.every((spellings) => spellings.some((word) => getSearchText(route).includes(word))),

@@ -29,7 +29,7 @@ test('a goal within reach says so', async ({ page }) => {
 test('an unreachable goal names the axis that stays short', async ({ page }) => {
   await setGoal(page, 'daikiretto');
   await expect(
-    page.getByText('At the nearest, technique reaches 80. A stretch needs 90.'),
+    page.getByText('Your technique can reach 80, short of the 90 that a stretch needs.'),
   ).toBeVisible();
 });
 

@@ -82,3 +82,7 @@ describe('search', () => {
     }
   });
 });
+
+test('search ignores a leading "Mt." or "Mount"', () => {
+  expect(idsOf(searchRoutes(ROUTES, 'Mount Hiru'))).toEqual(['hirugatake']);
+});

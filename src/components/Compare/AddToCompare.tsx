@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../i18n/useWords';
-import { showToast } from '../../providers/toast';
+import { hideToast, showToast } from '../../providers/toast';
 import type { Route } from '../../services/route';
 import { pickToggled, selectPicks } from '../../store/compareSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -13,7 +13,8 @@ export function AddToCompare({ route }: { route: Route }) {
   const picks = useAppSelector(selectPicks);
   const isPicked = picks.includes(route.id);
 
-  function press() {
+  function handlePress() {
+    hideToast();
     if (!isPicked) dispatch(pickToggled(route.id));
     if (picks.length) navigation.navigate('Compare');
     else showToast('success', t('compare.added'));
@@ -25,7 +26,7 @@ export function AddToCompare({ route }: { route: Route }) {
       kind="outline"
       testID="add-to-compare"
       label={t(isPicked ? 'compare.open' : 'compare.add')}
-      onPress={press}
+      onPress={handlePress}
     />
   );
 }

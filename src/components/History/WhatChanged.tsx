@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 import { useWords } from '../../i18n/useWords';
+import { getUniqueName } from '../../services/catalogue';
 import { TOP_HIKES } from '../../services/experience';
-import { fullName } from '../../services/route';
 import type { Change } from '../../services/whatChanged';
 import { useAppDispatch } from '../../store/hooks';
 import { changeDismissed } from '../../store/lastChangeSlice';
@@ -68,8 +68,7 @@ export function WhatChanged({ change }: { change: Change }) {
         title={t('insight.changed.nowInReach')}
         chips={nowInReach.map((route) => ({
           id: route.id,
-          label: route.mountain[language],
-          'aria-label': fullName(route, language),
+          label: getUniqueName(route, language),
           onPress: () => navigation.navigate('RouteDetail', { routeId: route.id }),
         }))}
       />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../i18n/useWords';
+import { getUniqueName } from '../../services/catalogue';
 import type { Route } from '../../services/route';
 import { Stack } from '../Common/Layout';
 import { RouteRow } from '../Common/Route/RouteRow';
@@ -25,7 +26,7 @@ export function GoalCard({ goal }: { goal: Route }) {
         <Text variant="small">{status}</Text>
         {nextStep && (
           <Text variant="small" bold tone="accent">
-            {t('goal.next', { name: nextStep.route.mountain[language] })}
+            {t('goal.next', { name: getUniqueName(nextStep.route, language) })}
           </Text>
         )}
       </RouteRow>

@@ -57,7 +57,7 @@ export const PreviewHikeRow = memo(function PreviewHikeRow({
       />
       {needsChoice &&
         hike.ambiguities.map(({ cause, cellText = '' }) => (
-          <Note key={cause} icon="help-circle-outline" tone="stretch">
+          <Note key={cause} icon="help-circle-outline" tone={hike.isSelected ? 'soft' : 'stretch'}>
             {t(`transfer.ambiguity.${cause}`, { cellText })}
           </Note>
         ))}

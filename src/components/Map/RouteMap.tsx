@@ -15,17 +15,22 @@ import { Sketch } from './Sketch';
 import { useStyles } from './style';
 import { useTiles } from './useTiles';
 
-/** The summit first, with its height, then the start and the rest. A loop passes some twice. */
-function placesOf(route: Route, { format, language }: Words) {
-  const isSummit = ({ index }: { index: number }) => Number(index === route.summitIndex);
+/** Returns one label per key point, in placement order: summit, start and finish, then the rest. */
+function buildMapLabels(route: Route, { format, language }: Words) {
+  function getPriority({ index }: { index: number }) {
+    if (index === route.summitIndex) return 2;
+    return index === 0 || index === route.path.length - 1 ? 1 : 0;
+  }
+
   return route.keyPoints
     .filter((point) => route.keyPoints.find(({ en }) => en === point.en) === point)
-    .sort((a, b) => isSummit(b) - isSummit(a))
+    .sort((a, b) => getPriority(b) - getPriority(a))
     .map((point) => ({
       position: pointAt(route, point.index).position,
-      text: isSummit(point)
-        ? `${point[language]} ${format.metres(route.maxAltitudeM)}`
-        : point[language],
+      text:
+        point.index === route.summitIndex
+          ? `${point[language]} ${format.metres(route.maxAltitudeM)}`
+          : point[language],
     }));
 }
 
@@ -69,7 +74,7 @@ export function RouteMap({ route }: { route: Route }) {
       ) : (
         <Sketch
           {...line}
-          places={placesOf(route, words)}
+          places={buildMapLabels(route, words)}
           notice={view === 'map' && isUnavailable ? t('map.unavailable') : undefined}
         />
       )}

@@ -10,6 +10,7 @@ import { FavoriteStar } from '../Common/Route/FavoriteStar';
 import { FitCaveat } from '../Common/Route/FitCaveat';
 import { OvernightAdvice } from '../Common/Route/OvernightAdvice';
 import { Stat } from '../Common/Stat';
+import { StatGrid } from '../Common/StatGrid';
 import { SoftText, Text } from '../Common/Text';
 import { useStyles } from './style';
 
@@ -40,7 +41,7 @@ export function Summary({ route }: { route: Route }) {
         </Deferred>
       </View>
       <FavoriteStar route={route} style={styles.star} />
-      <Row wrap spread gap="md">
+      <StatGrid>
         <Stat value={format.duration(route.estTimeMin)} label={t('detail.time')} />
         <Stat value={format.km(route.distanceKm)} label={t('detail.distance')} />
         <Stat value={format.metres(route.ascentM)} label={t('detail.ascent')} />
@@ -48,7 +49,7 @@ export function Summary({ route }: { route: Route }) {
           value={format.metres(route.maxAltitudeM)}
           label={t(route.topIsNeighbour ? 'detail.highestPoint' : 'detail.summit')}
         />
-      </Row>
+      </StatGrid>
       {route.topIsNeighbour && top && (
         <Note>{t('detail.neighbouringTop', { name: top[language] })}</Note>
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../i18n/useWords';
-import { getRoute } from '../../services/catalogue';
+import { getRoute, getUniqueName } from '../../services/catalogue';
 import {
   pickingChanged,
   picksCleared,
@@ -32,7 +32,9 @@ export function CompareBar() {
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [first, second] = useAppSelector(selectPicks).map((id) => getRoute(id).mountain[language]);
+  const [first, second] = useAppSelector(selectPicks).map((id) =>
+    getUniqueName(getRoute(id), language),
+  );
   if (!useIsBarShown()) return null;
 
   function compare() {

@@ -39,6 +39,8 @@ export const insight = bilingual(
     decides: '{{axis}} decides the fit.',
     whatIf: 'If you summit this route',
     whatIfTerms: 'As a snow-free day trip.',
+    whatIfFalls:
+      'A value can fall because your first {{top}} hikes are averaged. After those, a new hike can only add.',
     pastHikes: 'Your hikes of this route',
     showMore: 'Show more',
     caveat: {
@@ -84,6 +86,8 @@ export const insight = bilingual(
     decides: '判定を決めているのは{{axis}}です。',
     whatIf: 'このルートに登頂すると',
     whatIfTerms: '積雪なし・日帰りとして計算しています。',
+    whatIfFalls:
+      '最初の{{top}}件は平均されるため、値が下がることがあります。{{top}}件そろえば、山行を足して下がることはありません。',
     pastHikes: 'このルートの山行',
     showMore: 'もっと見る',
     caveat: {
@@ -92,6 +96,6 @@ export const insight = bilingual(
       oldHikes: '{{years}}年より前の山行を含めての判定です。',
       newGrade: '難易度{{grade}}のルートにはまだ登頂していません。',
     },
-    stayANight: '山中での宿泊をおすすめします。',
+    stayANight: '山中泊がおすすめです。',
   },
 );

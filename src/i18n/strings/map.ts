@@ -27,7 +27,7 @@ export const map = bilingual(
     zoomIn: '拡大',
     zoomOut: '縮小',
     move: { west: '西へ移動', north: '北へ移動', south: '南へ移動', east: '東へ移動' },
-    notForNavigation: 'おおまかな図です。現地での道案内には使わないでください。',
+    notForNavigation: 'おおまかな図です。現地でのナビゲーションには使用しないでください。',
     approximate: 'この線は主な地点を直線で結んだだけの概略です。',
     credit: '登山道データ © OpenStreetMap contributors',
   },

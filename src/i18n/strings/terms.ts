@@ -108,7 +108,7 @@ export const terms = bilingual(
     tripType: { day: '日帰り', overnight: '宿泊' },
     snow: '積雪',
     feeling: { easy: '余裕', moderate: 'ふつう', hard: 'きつい' },
-    felt: { easy: '余裕があった', moderate: 'ふつうだった', hard: 'きつかった' },
+    felt: { easy: '体感：余裕', moderate: '体感：ふつう', hard: '体感：きつい' },
     measure: {
       routeLv: 'ルートレベル',
       distanceKm: '距離',

@@ -38,6 +38,16 @@ function groupBySource(files: readonly ParsedHike[][]): Source[] {
 export function findDuplicates(files: readonly ParsedHike[][], storedHikes: readonly Hike[]) {
   const index = new HikeIndex(storedHikes);
   const duplicates = new Map<ParsedHike, DuplicateKind>();
+  const parsedByIndexed = new Map<IndexedHike, ParsedHike>();
+
+  /** A default outcome must not override an outcome that another file states. */
+  function recordConflict(hike: ParsedHike, other: IndexedHike) {
+    duplicates.set(hike, 'conflicting');
+    const otherParsed = parsedByIndexed.get(other);
+    if (otherParsed?.defaults.outcome && hike.details.outcome !== other.outcome) {
+      duplicates.set(otherParsed, 'conflicting');
+    }
+  }
 
   function checkHikes(hikes: ParsedHike[], matchedHikes: Source['matchedHikes']) {
     const listUnresolved = () => hikes.filter((hike) => !duplicates.has(hike));
@@ -61,7 +71,8 @@ export function findDuplicates(files: readonly ParsedHike[][], storedHikes: read
     }
     for (const hike of listUnresolved()) {
       // A hike with its own id is a separate record, not a corrected copy.
-      if (!hike.metadata.id && listCandidates(hike).length > 0) duplicates.set(hike, 'conflicting');
+      if (hike.metadata.id) continue;
+      for (const other of listCandidates(hike)) recordConflict(hike, other);
     }
 
     for (const hike of listUnresolved().filter(isUnambiguous)) {
@@ -69,6 +80,7 @@ export function findDuplicates(files: readonly ParsedHike[][], storedHikes: read
       if (duplicates.has(hike)) continue;
       const newHike = { ...hike.metadata, ...hike.details };
       index.addHike(newHike);
+      parsedByIndexed.set(newHike, hike);
       matchedHikes.add(newHike);
     }
   }

@@ -7,9 +7,11 @@ import type { RouteAmbiguity } from './routeMatch';
 /** The fields of a hike whose CSV cells hold one of a fixed set of values. */
 export type EnumField = 'outcome' | 'tripType' | 'snow' | 'feeling';
 
+type CrossCheckAmbiguity = 'retreatMentioned' | 'outcomeUnmarked' | 'otherHeight';
+
 /** A reason why the user must confirm a hike before it is imported. */
 export interface Ambiguity {
-  cause: RouteAmbiguity | EnumField | 'noTimes' | 'sameDay';
+  cause: RouteAmbiguity | EnumField | CrossCheckAmbiguity | 'noTimes' | 'sameDay';
   cellText?: string;
 }
 

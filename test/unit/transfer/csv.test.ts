@@ -117,6 +117,74 @@ describe('columns', () => {
   );
 });
 
+describe('headings', () => {
+  test.each(['Hike Date,Hike Name', 'Date (YYYY-MM-DD),Mountain / Route', '活動日,タイトル'])(
+    '%s is a valid header',
+    (header) => {
+      expect(parseDetails(`${header}\n2025-04-06,筑波山`)).toMatchObject([{ routeId: 'tsukuba' }]);
+    },
+  );
+
+  test.each([
+    ['Reached summit', 'No', 'retreat'],
+    ['Completed', 'No', 'retreat'],
+    ['登頂可否', '×', 'retreat'],
+    ['Summit time', '11:30', 'summit'],
+  ])('a column "%s" with "%s" gives a %s', (heading, cellText, outcome) => {
+    expect(
+      previewImport([`Date,Mountain,${heading}\n2025-04-06,Kitadake,${cellText}`]),
+    ).toMatchObject([{ status: 'toAdd', details: { outcome } }]);
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    ['日付', '2024/5/3～5/4', 'overnight'],
+    ['日付', '2024/5/3-5', 'overnight'],
+    ['日付', '2024年5月3日(金)〜4日(土)', 'overnight'],
+    ['Date', '2024-05-03 to 2024-05-04', 'overnight'],
+    ['日付', '2024/5/3 8:00～15:30', 'day'],
+    ['入山日,下山日', '2024/5/3,2024/5/4', 'overnight'],
+    ['Start date,End date', '2024/5/3,2024-05-03', 'day'],
+    ['年,月,日', '2024,5,3', 'day'],
+    ['Day,Date', 'Fri,2024/5/3', 'day'],
+  ])('%s of %s is a %s trip from 3 May', (headings, cells, tripType) => {
+    expect(parseDetails(`${headings},山名\n${cells},雲取山`)).toMatchObject([
+      { date: '2024-05-03', tripType },
+    ]);
+  });
+});
+
+describe('cross-checks', () => {
+  test.each([
+    ['a retreat in the note', '日付,山名,メモ\n2024/5/3,雲取山,悪天候のため撤退'],
+    ['a retreat in the name', '日付,山名\n2024/5/3,雲取山（撤退）'],
+    ['no mark in a column of check marks', '日付,山名,登頂\n2024/5/3,雲取山,\n2024/6/1,筑波山,○'],
+  ])('a row with %s does not default to a summit', (_, csv) => {
+    expect(previewImport([csv])[0]).toMatchObject({
+      status: 'needsChoice',
+      details: { outcome: 'retreat' },
+    });
+  });
+
+  test.each([
+    ['654', 'needsChoice'],
+    ['"2,486 m"', 'toAdd'],
+    ['8156 ft', 'toAdd'],
+    ['', 'toAdd'],
+  ])('男体山 with a height of %s has the status %s', (heightCell, status) => {
+    expect(previewImport([`日付,山名,標高\n2024/5/3,男体山,${heightCell}`])).toMatchObject([
+      { status },
+    ]);
+  });
+
+  test('an itinerary under 行程 is not treated as an unknown trip type', () => {
+    expect(previewImport(['日付,山名,行程\n2024/5/3,雲取山,鴨沢→七ツ石→山頂'])).toMatchObject([
+      { status: 'toAdd' },
+    ]);
+  });
+});
+
 describe('errors', () => {
   test.each([
     ['dateAmbiguous', '04/06/2025,雲取山,'],

@@ -1,6 +1,12 @@
 import { hikeOf } from '../../support/hikes';
 import { applyImport, previewImport } from '../../support/importing';
-import { createRouteGpx } from '../../support/tracks';
+import {
+  appendReturn,
+  createRouteGpx,
+  getPath,
+  serializeGpx,
+  simulateTrack,
+} from '../../support/tracks';
 
 const KOBO_ROW = '2025/4/6,弘法山';
 const MORNING_GPX = createRouteGpx('kobo', { startTime: '2025-04-05T21:30:00Z', durationHours: 3 });
@@ -86,5 +92,13 @@ test('a row that conflicts with a hike of the same route and date needs a choice
   const log = [hikeOf('kobo', '2025-04-06', { note: 'morning' })];
   expect(previewImport([createCsv(`${KOBO_ROW},evening`)], log)).toMatchObject([
     { status: 'needsChoice', ambiguities: [{ cause: 'sameDay' }] },
+  ]);
+});
+
+test('a default summit needs a choice if a track of that day shows a retreat', () => {
+  const retreatGpx = serializeGpx(simulateTrack(appendReturn(getPath('kumotori', 0, 32))));
+  expect(listStatuses([createCsv('2025/4/6,雲取山'), retreatGpx])).toEqual([
+    'needsChoice',
+    'needsChoice',
   ]);
 });

@@ -27,6 +27,9 @@ test.each([
   ['雲取山（鴨沢ルート）', 'kumotori'],
   ['丹沢 蛭ケ岳', 'hirugatake'],
   ['Ōyama', 'oyama'],
+  ['Mt. Kita', 'kitadake'],
+  ['Mt. Tono Okura', 'tonodake-okura'],
+  ['鋸山（房総）', 'nokogiri'],
   ['富士山 吉田口', 'fuji-yoshida'],
   ['Fuji-san via Fujinomiya', 'fuji-fujinomiya'],
   ['高尾山1号路', 'takao-omotesando'],
@@ -38,6 +41,7 @@ test.each([
 
 test.each([
   ['富士山', 'severalRoutes', ['fuji-yoshida', 'fuji-fujinomiya']],
+  ['鋸山（奥多摩）', 'otherCourse', ['nokogiri']],
   ['甲斐駒ヶ岳', 'hardRoute', ['kaikoma-kuroto']],
   ['甲斐駒ヶ岳 北沢峠から', 'otherCourse', ['kaikoma-kuroto']],
   ['雲取山三峯ルート', 'otherCourse', ['kumotori']],

@@ -3,7 +3,7 @@ import { useWords } from '../../../i18n/useWords';
 import { AXES } from '../../../services/axes';
 import type { Standing } from '../../../services/growth';
 import { formatPoints } from '../../../services/points';
-import { Row } from '../Layout';
+import { StatGrid } from '../StatGrid';
 import { SoftText, Text } from '../Text';
 
 export function StandingChange({ before, after }: { before: Standing; after: Standing }) {
@@ -24,7 +24,7 @@ export function StandingChange({ before, after }: { before: Standing; after: Sta
   ];
 
   return (
-    <Row wrap spread gap="md">
+    <StatGrid>
       {columns.map(({ tone, ...column }) => (
         <View key={tone} accessible role="group" aria-label={t('insight.changed.fromTo', column)}>
           <SoftText>{`${column.before} →`}</SoftText>
@@ -34,6 +34,6 @@ export function StandingChange({ before, after }: { before: Standing; after: Sta
           <SoftText>{column.name}</SoftText>
         </View>
       ))}
-    </Row>
+    </StatGrid>
   );
 }

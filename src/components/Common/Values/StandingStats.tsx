@@ -3,13 +3,13 @@ import { AXES } from '../../../services/axes';
 import type { Standing } from '../../../services/growth';
 import { formatPoints } from '../../../services/points';
 import { AXIS_MARK } from '../Drawing/geometry';
-import { Row } from '../Layout';
 import { Stat } from '../Stat';
+import { StatGrid } from '../StatGrid';
 
 export function StandingStats({ standing }: { standing: Standing }) {
   const { t, format } = useWords();
   return (
-    <Row wrap spread gap="md">
+    <StatGrid>
       <Stat variant="number" value={format.level(standing.level)} label={t('history.level')} />
       {AXES.map((axis) => (
         <Stat
@@ -21,6 +21,6 @@ export function StandingStats({ standing }: { standing: Standing }) {
           label={t(`terms.axis.${axis}`)}
         />
       ))}
-    </Row>
+    </StatGrid>
   );
 }

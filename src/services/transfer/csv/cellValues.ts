@@ -31,7 +31,7 @@ const OVERNIGHT =
   'overnight(trip|stay)?|multiday|hut|tent|camp(ing)?|[1-9]nights?|[2-9]days|宿泊|泊まり|(山?小屋|テント?|[1-9一二三四五])?泊([2-9二三四五六]日)?';
 
 const TRIP_TYPE_VALUES = [
-  defineValue('day', 'Day trip', '日帰り', 'day(hike)?|1day|日帰'),
+  defineValue('day', 'Day trip', '日帰り', 'day(hike)?|1day|日帰|前夜?[泊発]日帰り?'),
   defineValue('overnight', 'Overnight', '宿泊', OVERNIGHT),
 ];
 

@@ -7,20 +7,34 @@ export const COLUMNS = {
     en: 'Date',
     ja: '日付',
     aliases:
-      'hike date|date hiked|date climbed|start date|when|日|日にち|年月日|日時|日程|登山日|山行日|登頂日|入山日|開始日',
+      'hike date|date hiked|date climbed|start date|activity date|trip date|when|活動日|実施日|出発日|山行日程|登山年月日|日にち|年月日|日時|日程|登山日|山行日|登頂日|入山日|開始日',
+  },
+  year: { en: 'Year', ja: '年', aliases: '' },
+  month: { en: 'Month', ja: '月', aliases: '' },
+  day: { en: 'Day', ja: '日', aliases: '' },
+  endDate: { en: 'End date', ja: '下山日', aliases: 'finish date|終了日' },
+  height: {
+    en: 'Height',
+    ja: '標高',
+    aliases: 'altitude|elevation|summit height|summit elevation',
   },
   route: {
     en: 'Route',
     ja: 'ルート',
-    aliases: 'route name|course|course name|trail|ルート名|登山ルート|コース|コース名',
+    aliases: 'route name|course|course name|trail|trail name|ルート名|登山ルート|コース|コース名',
   },
   mountain: {
     en: 'Mountain',
     ja: '山名',
-    aliases: 'mountain name|peak|destination|山|山の名前|山岳名|登った山|行き先|行先|目的地',
+    aliases:
+      'mountain name|peak|peak name|destination|山|山の名前|山岳名|登った山|行き先|行先|目的地',
   },
   // May hold a person's name, so it is used only if no other column identifies the route.
-  title: { en: 'Name', ja: '名前', aliases: 'title|hike|名称|タイトル|山行名' },
+  title: {
+    en: 'Name',
+    ja: '名前',
+    aliases: 'title|hike|hike name|trip name|activity name|名称|タイトル|山行名',
+  },
   outcome: {
     en: 'Outcome',
     ja: '結果',
@@ -59,18 +73,35 @@ for (const [column, { en, ja, aliases }] of Object.entries(COLUMNS)) {
   }
 }
 
-/** Also removes a bracketed suffix, as in "Date (Y/M/D)". */
-const normalizeHeading = (cell: string) => spellingKey(plain(cell).replace(/[([].*/, ''));
+// Ignoring an outcome column would import every retreat as a summit, so these match loosely.
+const OUTCOME_HEADING = /summit|reached|complet|success|result|outcome|登頂|到達|達成|結果/;
+const RETREAT_HEADING = /retreat|turn.*back|撤退|敗退/;
+const MEASUREMENT_HEADING =
+  /time|date|height|elev|alt|temp|weather|name|count|reason|[時日高数名順]|理由|天[気候]/;
+
+function findColumn(cell: string): Column | undefined {
+  // Ignores a bracketed suffix, as in "Date (Y/M/D)", and tries each part of "Mountain / Route".
+  const heading = plain(cell).replace(/[([].*/, '');
+  for (const candidate of [heading, ...heading.split(/[/・&]/)]) {
+    const column = COLUMN_BY_HEADING.get(spellingKey(candidate));
+    if (column) return column;
+  }
+
+  if (MEASUREMENT_HEADING.test(heading)) return undefined;
+  if (OUTCOME_HEADING.test(heading)) return 'outcome';
+  return RETREAT_HEADING.test(heading) ? 'retreated' : undefined;
+}
 
 /** Returns undefined unless `cells` contains a date heading and a heading for the route. */
 export function parseHeader(cells: readonly string[]): Header | undefined {
   const header: Header = new Map();
   cells.forEach((cell, index) => {
-    const column = COLUMN_BY_HEADING.get(normalizeHeading(cell));
+    const column = findColumn(cell);
     if (column) addToGroup(header, column, index);
   });
 
+  const hasDateColumn = header.has('date') || header.has('day');
   const hasRouteColumn = header.has('route') || header.has('mountain') || header.has('routeId');
   if (hasRouteColumn) header.delete('title');
-  return header.has('date') && (hasRouteColumn || header.has('title')) ? header : undefined;
+  return hasDateColumn && (hasRouteColumn || header.has('title')) ? header : undefined;
 }

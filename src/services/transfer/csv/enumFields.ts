@@ -2,6 +2,7 @@ import { USUAL_HIKE, type HikeDetails } from '../../hike';
 import type { Ambiguity, EnumField } from '../parseResult';
 import { CELL_VALUES, parseCellValue, type CellValue } from './cellValues';
 import type { Column } from './columns';
+import { checkDefaultOutcome } from './crossChecks';
 import type { DataRow } from './table';
 
 type EnumValues = Pick<HikeDetails, EnumField>;
@@ -30,13 +31,24 @@ const CONSERVATIVE_VALUES: EnumValues = {
   feeling: 'moderate',
 };
 
+// The heading 行程 is also used for an itinerary such as 鴨沢→七ツ石→山頂, which is not a trip type.
+const ITINERARY_PATTERN = /^[^泊]*[→⇒〜～][^泊]*$/;
+
+function readEnumText(row: DataRow, column: Column): string {
+  const cellText = row.getText(column);
+  return column === 'tripType' && ITINERARY_PATTERN.test(cellText) ? '' : cellText;
+}
+
 /** An empty cell takes the default value. Unrecognised text is reported as an ambiguity. */
-export function parseEnumFields(row: DataRow) {
+export function parseEnumFields(
+  row: DataRow,
+  hints: { isMultiDay: boolean; usesCheckMarks: boolean },
+) {
   const defaults: Partial<EnumValues> = {};
   const ambiguities: Ambiguity[] = [];
 
   function parseField<Field extends EnumField>(field: Field): EnumValues[Field] {
-    const source = SOURCES[field].find(({ column }) => row.getText(column));
+    const source = SOURCES[field].find(({ column }) => readEnumText(row, column));
     if (!source) {
       defaults[field] = USUAL_HIKE[field];
       return USUAL_HIKE[field];
@@ -54,5 +66,16 @@ export function parseEnumFields(row: DataRow) {
     snow: parseField('snow'),
     feeling: parseField('feeling'),
   };
+
+  if (defaults.tripType && hints.isMultiDay) {
+    values.tripType = 'overnight';
+    delete defaults.tripType;
+  }
+  const outcomeAmbiguity = defaults.outcome && checkDefaultOutcome(row, hints.usesCheckMarks);
+  if (outcomeAmbiguity) {
+    values.outcome = CONSERVATIVE_VALUES.outcome;
+    delete defaults.outcome;
+    ambiguities.push(outcomeAmbiguity);
+  }
   return { values, defaults, ambiguities };
 }

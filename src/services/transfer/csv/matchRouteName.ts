@@ -16,8 +16,6 @@ const ENGLISH_STOP_WORDS = new Set(
 // These patterns apply to text normalised by `spellingKey`, which converts katakana to hiragana.
 const JAPANESE_STOP_WORDS =
   /るーと|こーす|ぴすとん|登山[道口]?|縦走|周回|往復|経由|から|より|[口へ]$/g;
-const REGION_NAME =
-  /^(tanzawa|hakone|okutama|chichibu|nikko|oze|yatsugatake|丹沢|箱根|奥多摩|奥武蔵|奥?秩父|房総|日光|尾瀬|伊豆|八が岳|[南北]あるぷす)$/;
 const COURSE_SUFFIX = /(るーと|こーす|尾根|縦走|号路)$/;
 // Shorter tokens are substrings of too many unrelated names.
 const DISTINCTIVE_TOKEN = /\d|[a-z]{3}|[^a-z]{2}/;
@@ -27,13 +25,14 @@ type MatchKind = 'sameCourse' | 'mountainOnly' | 'otherCourse' | 'none';
 const containsToken = (names: string[], token: string) =>
   DISTINCTIVE_TOKEN.test(token) && names.some((name) => name.includes(token));
 
-/** Returns the tokens of `text` other than stop words, region names and the mountain's names. */
-function extractQualifiers(text: string, mountainPattern: RegExp): string[] {
+/** Returns the tokens of `text` other than stop words and the mountain and region names of `route`. */
+function extractQualifiers(text: string, route: Route): string[] {
+  const { mountainPattern, regionNames } = getRouteVocabulary(route);
   return text
     .split(' ')
     .flatMap((token) => token.split(JAPANESE_STOP_WORDS))
     .filter((token) => token.replace(mountainPattern, '') !== '')
-    .filter((token) => !ENGLISH_STOP_WORDS.has(token) && !REGION_NAME.test(token));
+    .filter((token) => !ENGLISH_STOP_WORDS.has(token) && !regionNames.includes(token));
 }
 
 function classifyMatch(text: string, route: Route): MatchKind {
@@ -42,8 +41,8 @@ function classifyMatch(text: string, route: Route): MatchKind {
   if (!match) return courseNames.includes(spellingKey(text)) ? 'otherCourse' : 'none';
 
   const suffix = text.slice(match.index + match[0].length);
-  const prefixTokens = extractQualifiers(text.slice(0, match.index), mountainPattern);
-  const suffixTokens = extractQualifiers(suffix, mountainPattern);
+  const prefixTokens = extractQualifiers(text.slice(0, match.index), route);
+  const suffixTokens = extractQualifiers(suffix, route);
   const isCourseToken = (token: string) => containsToken(courseNames, token);
   const isUnknownToken = (token: string) =>
     !isCourseToken(token) && !containsToken(keyPointNames, token);

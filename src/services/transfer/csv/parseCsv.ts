@@ -6,6 +6,8 @@ import { ordersFitting } from '../../writtenDate';
 import { createRowKey } from '../importKey';
 import { MAX_ROW_COUNT } from '../limits';
 import { rejectFile, type ParsedHike, type ParseResult } from '../parseResult';
+import { hasOutcomeCheckMarks } from './crossChecks';
+import { readDateCells } from './dateCells';
 import { matchRouteName } from './matchRouteName';
 import { parseRow } from './parseRow';
 import { parseTable } from './table';
@@ -52,10 +54,15 @@ export function* parseCsv(text: string, now: Date): Task<ParseResult> {
 
   const today = localDate(now);
   const dateOrders = ordersFitting(
-    rows.map((row) => row.getText('date')),
+    rows.map((row) => readDateCells(row).startText),
     today,
   );
-  const context = { today, dateOrders, matchName: weakMapMemoize(matchRouteName) };
+  const context = {
+    today,
+    dateOrders,
+    usesCheckMarks: hasOutcomeCheckMarks(rows),
+    matchName: weakMapMemoize(matchRouteName),
+  };
 
   const hikes: ParsedHike[] = [];
   for (const row of rows) {

@@ -5,6 +5,8 @@ import { checkDate, noteFault } from '../../hikeCheck';
 import type { DateOrder } from '../../writtenDate';
 import type { ParsedHike, ParseError } from '../parseResult';
 import { getUniqueRouteId, type RouteMatch } from '../routeMatch';
+import { checkSummitHeight } from './crossChecks';
+import { readDateCells } from './dateCells';
 import { parseEnumFields } from './enumFields';
 import { unescapeCell } from './escaping';
 import type { DataRow } from './table';
@@ -12,6 +14,7 @@ import type { DataRow } from './table';
 interface RowContext {
   today: IsoDate;
   dateOrders: DateOrder[];
+  usesCheckMarks: boolean;
   matchName(name: string): RouteMatch;
 }
 
@@ -63,10 +66,10 @@ export function parseRow(row: DataRow, context: RowContext): ParsedHike | ParseE
   const metadata = parseExportMetadata(row);
   const isExported = metadata !== undefined;
 
-  const dateText = row.getText('date');
-  const { date, fault } = checkDate(dateText, context.today, context.dateOrders);
-  if (date === undefined) return { cause: fault, rowNumber, cellText: dateText };
-  if (fault && !isExported) return { cause: fault, rowNumber, cellText: dateText };
+  const { startText, endText } = readDateCells(row);
+  const { date, fault } = checkDate(startText, context.today, context.dateOrders);
+  if (date === undefined) return { cause: fault, rowNumber, cellText: startText };
+  if (fault && !isExported) return { cause: fault, rowNumber, cellText: startText };
 
   const note = parseNote(row, isExported);
   if (!isExported && noteFault(note)) return { cause: 'noteTooLong', rowNumber };
@@ -76,7 +79,17 @@ export function parseRow(row: DataRow, context: RowContext): ParsedHike | ParseE
   if (!routeId && !routeName) return { cause: 'nameMissing', rowNumber };
   const { routeIds, ambiguity } = resolveRoute(routeId, context.matchName(routeName), isExported);
 
-  const { values, defaults, ambiguities } = parseEnumFields(row);
+  // An abbreviated end date, such as the "12" of "8/10-12", does not parse and counts as later.
+  const isMultiDay =
+    /\d/.test(endText) && checkDate(endText, context.today, context.dateOrders).date !== date;
+  const { values, defaults, ambiguities } = parseEnumFields(row, {
+    isMultiDay,
+    usesCheckMarks: context.usesCheckMarks,
+  });
+  const routeAmbiguity = ambiguity
+    ? { cause: ambiguity }
+    : checkSummitHeight(row, getUniqueRouteId(routeIds));
+
   return {
     format: 'csv',
     rowNumber,
@@ -84,7 +97,7 @@ export function parseRow(row: DataRow, context: RowContext): ParsedHike | ParseE
     defaults: note || isExported ? defaults : { ...defaults, note },
     candidateRouteIds: routeIds,
     routeText: isExported ? undefined : routeName || routeId,
-    ambiguities: ambiguity ? [{ cause: ambiguity }, ...ambiguities] : ambiguities,
+    ambiguities: routeAmbiguity ? [routeAmbiguity, ...ambiguities] : ambiguities,
     metadata: metadata ?? {},
   };
 }

@@ -8,8 +8,7 @@ const DELIMITERS = [',', '\t', ';'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 
 /** A row below the header, with access to its cells by column. */
-export interface DataRow {
-  rowNumber: number;
+export interface DataRow extends Row {
   /** True if a cell to the right of the last heading has text. */
   hasExtraCells: boolean;
   /** Returns the unmodified cells of `column`. */
@@ -33,6 +32,7 @@ function createDataRow({ rowNumber, cells }: Row, header: Header, columnCount: n
     (header.get(column) ?? []).map((index) => cells[index] ?? '');
   return {
     rowNumber,
+    cells,
     hasExtraCells: cells.slice(columnCount).some((cell) => cell.trim()),
     getCells,
     getText(column) {
