@@ -7,7 +7,6 @@ import { selectAchievements, selectGrowth } from '../../store/selectors';
 import { space } from '../../theme/tokens';
 import { Body } from '../Common/Body';
 import { Button } from '../Common/Button';
-import { Deferred } from '../Common/Deferred';
 import { Header } from '../Common/Header';
 import { Page } from '../Common/Page';
 import { useShare } from '../Common/useShare';
@@ -67,9 +66,7 @@ export function CardPreviewScreen({ route: { params } }: ScreenProps<'CardPrevie
             ]}
           >
             <View style={{ transform: [{ scale }] }}>
-              <Deferred>
-                <ShareCard ref={picture} card={card} growth={growth} />
-              </Deferred>
+              <ShareCard ref={picture} card={card} growth={growth} />
             </View>
           </View>
         </Body>

@@ -3,7 +3,6 @@ import { getRoute } from '../../services/catalogue';
 import { selectPicks } from '../../store/compareSlice';
 import { useAppSelector } from '../../store/hooks';
 import { Body } from '../Common/Body';
-import { Deferred } from '../Common/Deferred';
 import { Header } from '../Common/Header';
 import { Row } from '../Common/Layout';
 import { Note } from '../Common/Note';
@@ -21,14 +20,12 @@ export function CompareScreen() {
     <Page>
       <Header back title={t('compare.title')} />
       <Body>
-        <Deferred>
-          <Row gap="md" style={styles.columns}>
-            <ColumnHead column={0} route={first} other={second} />
-            <ColumnHead column={1} route={second} other={first} />
-          </Row>
-          {first && second && <CompareTable routes={[first, second]} />}
-          <Note icon="warning-outline">{t('common.safety.guide')}</Note>
-        </Deferred>
+        <Row gap="md" style={styles.columns}>
+          <ColumnHead column={0} route={first} other={second} />
+          <ColumnHead column={1} route={second} other={first} />
+        </Row>
+        {first && second && <CompareTable routes={[first, second]} />}
+        <Note icon="warning-outline">{t('common.safety.guide')}</Note>
       </Body>
     </Page>
   );

@@ -16,18 +16,18 @@ export function ExplanationScreen({ navigation, route: { params } }: ScreenProps
     <Page>
       <Header back title={t('insight.why')} />
       <Body>
-        <Deferred>
-          <Card testID="explanation">
-            <Segments
-              label={t('insight.why')}
-              options={AXES}
-              value={params.axis}
-              labelOf={(axis) => t(`terms.axis.${axis}`)}
-              onChange={(axis) => navigation.setParams({ axis })}
-            />
-            <ValueBreakdown axis={params.axis} />
-          </Card>
+        <Card testID="explanation">
+          <Segments
+            label={t('insight.why')}
+            options={AXES}
+            value={params.axis}
+            labelOf={(axis) => t(`terms.axis.${axis}`)}
+            onChange={(axis) => navigation.setParams({ axis })}
+          />
+          <ValueBreakdown axis={params.axis} />
+        </Card>
 
+        <Deferred>
           <RaisingRoutes axis={params.axis} />
         </Deferred>
       </Body>

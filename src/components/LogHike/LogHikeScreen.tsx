@@ -6,7 +6,6 @@ import { useAppStore } from '../../store/hooks';
 import { selectHikes } from '../../store/selectors';
 import { Body } from '../Common/Body';
 import { Button } from '../Common/Button';
-import { Deferred } from '../Common/Deferred';
 import { Header } from '../Common/Header';
 import { Page } from '../Common/Page';
 import { DeleteHike } from './DeleteHike';
@@ -68,9 +67,7 @@ export function LogHikeScreen({ navigation, route: { params } }: ScreenProps<'Lo
           </>
         }
       >
-        <Deferred>
-          <HikeFields key={id} {...fieldProps} />
-        </Deferred>
+        <HikeFields key={id} {...fieldProps} />
       </Body>
       {discardDialog}
     </Page>
