@@ -4,7 +4,8 @@ import { formatsFor } from './formats';
 import { i18n, type Language } from './i18n';
 
 export const getWords = weakMapMemoize((language: Language) => {
-  const t = i18n.getFixedT(language);
+  // Memoisation skips the i18next lookup for keys that take no options.
+  const t = weakMapMemoize(i18n.getFixedT(language));
   return { t, language, format: formatsFor(t) };
 });
 

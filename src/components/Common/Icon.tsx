@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTheme } from '@react-navigation/native';
+import { memo } from 'react';
 import type { Tone } from '../../theme/palettes';
 import { size as sizes } from '../../theme/tokens';
 
@@ -13,8 +14,8 @@ interface Props {
   size?: number;
 }
 
-/** Always decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, tone = 'text', size = sizes.icon }: Props) {
+/** Hidden from screen readers: the enclosing control or adjacent text provides the label. */
+export const Icon = memo(function Icon({ name, tone = 'text', size = sizes.icon }: Props) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});

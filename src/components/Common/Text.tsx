@@ -1,6 +1,6 @@
-import { useTheme } from '@react-navigation/native';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { Tone } from '../../theme/palettes';
+import { themedStyles } from '../../theme/themedStyles';
 import { displayType, LIMITED_TEXT_SCALE, type textType } from '../../theme/tokens';
 import { typography } from './style';
 
@@ -13,10 +13,14 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
+const useToneStyles = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
+
 const JAPANESE = /[\u3000-\u9fff]/;
 
 export function Text({ variant = 'body', tone = 'text', bold, centred, style, ...props }: Props) {
-  const { colors } = useTheme();
+  const toneStyles = useToneStyles();
   // The display font has no Japanese, and the phone's fallback for it would not be bold.
   const isJapanese = typeof props.children === 'string' && JAPANESE.test(props.children);
 
@@ -31,7 +35,7 @@ export function Text({ variant = 'body', tone = 'text', bold, centred, style, ..
         variant in displayType && (isJapanese ? typography.bold : typography.display),
         bold && typography.bold,
         centred && typography.centred,
-        { color: colors[tone] },
+        toneStyles[tone],
         style,
       ]}
     />
