@@ -1,7 +1,7 @@
 /** A long computation that can be suspended at every `yield`. */
 export type Task<Result> = Generator<void, Result, void>;
 
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 30;
 
 export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 

@@ -7,7 +7,7 @@ import { parseFile } from '../../services/transfer/parseFile';
 import { rejectFile, type ParsedFile } from '../../services/transfer/parseResult';
 
 // Rendering the progress after every small file would take longer than parsing it.
-const PROGRESS_INTERVAL_MS = 250;
+const PROGRESS_INTERVAL_MS = 500;
 
 async function loadFile(file: PickedFile, fileSystem: Files, signal: AbortSignal) {
   if (file.size > MAX_FILE_BYTES) return rejectFile('tooLarge');

@@ -8,6 +8,7 @@ const CHUNK_BYTE_COUNT = 8192;
 const MIN_VALID_TIME = Date.UTC(1995, 0);
 // These errors do not affect coordinates or times. Saxes never expands a custom entity.
 const RECOVERABLE_ERROR = /undefined entity|XML declaration|disallowed character\.$/;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const TIME_ZONE_SUFFIX = /(z|[+-]\d\d:?\d\d)$/i;
 
 export interface TrackPoint {
@@ -22,10 +23,15 @@ const stripNamespace = (tagName: string) => tagName.slice(tagName.indexOf(':') +
 
 const hasPoints = (segment: Segment) => segment.length > 0;
 
-function parseTime(text: string): number | undefined {
+/** GPX times without an offset are UTC. */
+function normalizeTime(text: string): string {
   const isoText = text.trim().replace(' ', 'T');
-  // GPX times without an offset are UTC.
-  const time = Date.parse(TIME_ZONE_SUFFIX.test(isoText) ? isoText : `${isoText}Z`);
+  return TIME_ZONE_SUFFIX.test(isoText) ? isoText : `${isoText}Z`;
+}
+
+function parseTime(text: string): number | undefined {
+  const isCanonical = text[DATE_LENGTH] === 'T' && text.endsWith('Z');
+  const time = Date.parse(isCanonical ? text : normalizeTime(text));
   return time >= MIN_VALID_TIME ? time : undefined;
 }
 
