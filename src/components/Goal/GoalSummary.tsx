@@ -1,11 +1,9 @@
 import { View } from 'react-native';
 import { dotted } from '../../i18n/formats';
 import { useWords, type Words } from '../../i18n/useWords';
-import { AXES } from '../../services/axes';
-import { STRETCH_POINTS } from '../../services/fit';
+import { listChallengingAxes } from '../../services/fit';
 import type { Plan } from '../../services/goal/plan';
-import { formatPoints, POINT } from '../../services/points';
-import { needsOf } from '../../services/requirements';
+import { formatPoints } from '../../services/points';
 import type { Route } from '../../services/route';
 import { LiveRegion } from '../Common/LiveRegion';
 import { SoftText, Text } from '../Common/Text';
@@ -14,15 +12,13 @@ import { useStyles } from './style';
 import { usePlanStatus } from './usePlanStatus';
 
 function describeShortfalls(goal: Route, { finalStanding }: Plan, { t }: Words): string[] {
-  return AXES.flatMap((axis) => {
-    const stretchThreshold = needsOf(goal)[axis] - STRETCH_POINTS * POINT;
-    if (finalStanding[axis] >= stretchThreshold) return [];
-    return t('goal.nearest', {
+  return listChallengingAxes(finalStanding, goal).map(({ axis, stretchValue }) =>
+    t('goal.nearest', {
       axis: t(`terms.axisInSentence.${axis}`),
       value: formatPoints(finalStanding[axis]),
-      need: formatPoints(stretchThreshold),
-    });
-  });
+      need: formatPoints(stretchValue),
+    }),
+  );
 }
 
 export function GoalSummary({ goal, plan }: { goal: Route; plan: Plan | undefined }) {

@@ -5,6 +5,7 @@ import type { IsoDate } from '../../services/dates';
 import type { Snapshot } from '../../services/growth';
 import { IconButton } from '../Common/IconButton';
 import { Card, Row, Stack } from '../Common/Layout';
+import { LiveRegion } from '../Common/LiveRegion';
 import { SoftText } from '../Common/Text';
 import { StandingStats } from '../Common/Values/StandingStats';
 import { valuesInWords } from '../Common/Values/valuesInWords';
@@ -37,22 +38,24 @@ export const GrowthCard = memo(function GrowthCard({ snapshots }: { snapshots: S
 
   return (
     <Card>
-      <Stack testID="chart-values" aria-live="polite" collapsable={false}>
-        <Row gap="none" style={styles.dateLine}>
-          <SoftText style={layout.fill}>{format.date(shown.date)}</SoftText>
-          <IconButton
-            icon="chevron-back"
-            label={t('history.earlier')}
-            {...stepTo(snapshots[place - 1])}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label={t('history.later')}
-            {...stepTo(snapshots[place + 1])}
-          />
-        </Row>
-        <StandingStats standing={shown} />
-      </Stack>
+      <LiveRegion testID="chart-values">
+        <Stack>
+          <Row gap="none" style={styles.dateLine}>
+            <SoftText style={layout.fill}>{format.date(shown.date)}</SoftText>
+            <IconButton
+              icon="chevron-back"
+              label={t('history.earlier')}
+              {...stepTo(snapshots[place - 1])}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label={t('history.later')}
+              {...stepTo(snapshots[place + 1])}
+            />
+          </Row>
+          <StandingStats standing={shown} />
+        </Stack>
+      </LiveRegion>
       <GrowthChart snapshots={snapshots} shown={shown} onChoose={choose} />
     </Card>
   );

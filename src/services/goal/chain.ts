@@ -1,6 +1,6 @@
 import { computeValues, withSummit, type Experience } from '../experience';
-import { isWithinReach, smallestGap, STRETCH_POINTS } from '../fit';
-import { POINT, type Values } from '../points';
+import { isWithinReach, MIN_STRETCH_GAP, smallestGap } from '../fit';
+import type { Values } from '../points';
 import { demandOf } from '../requirements';
 import type { Route } from '../route';
 
@@ -35,7 +35,7 @@ export function appendRoute(chain: Chain, route: Route): Chain {
 
 /** Returns how far the weakest axis is below a stretch fit for `goal`, or 0 if it is not. */
 export const computeShortfall = (chain: Chain, goal: Route) =>
-  Math.max(0, -smallestGap(chain.values, goal) - STRETCH_POINTS * POINT);
+  Math.max(0, MIN_STRETCH_GAP - smallestGap(chain.values, goal));
 
 /** Orders chains from best to worst: nearest to `goal`, then shortest, then gentlest. */
 export function compareChains(a: Chain, b: Chain, goal: Route): number {

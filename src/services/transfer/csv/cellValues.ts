@@ -20,8 +20,9 @@ function defineValue<const Value>(
   return { value, en, ja, pattern: new RegExp(`^(${normalizeCell(en)}|${ja}|${aliasPattern})$`) };
 }
 
+export const CHECK_MARK = '[○◯〇●◎✓✔✅]';
 // The letter "x" is used for both yes and no, so neither pattern accepts it.
-const YES = 'yes|y|true|1|はい|あり|有り?|[○◯〇●◎✓✔✅]';
+const YES = `yes|y|true|1|はい|あり|有り?|${CHECK_MARK}`;
 const NO = 'no|n|false|0|none|いいえ|なし|無し?|[×✕✗❌]';
 const DASH = '[-–—ー]';
 const SUMMIT = 'summitt?ed|success(ful)?|completed?|reached|登頂(成功|済み?|した)|成功|済';

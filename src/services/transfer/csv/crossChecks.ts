@@ -1,19 +1,20 @@
 import { ROUTES_BY_ID } from '../../catalogue';
 import { plain } from '../../spelling';
 import type { Ambiguity } from '../parseResult';
+import { CHECK_MARK } from './cellValues';
 import type { DataRow } from './table';
 
 // These checks compare an assumed value with the other cells of its row.
 
 const RETREAT_MENTION =
   /撤退|敗退|断念|引き?返|未登頂|登頂(でき|せ|なら)ず|retreat|turned (back|around)|\bdnf\b/i;
-const CHECK_MARK = /^[○◯〇●◎✓✔✅]/;
+const LEADING_CHECK_MARK = new RegExp(`^${CHECK_MARK}`);
 const MAX_HEIGHT_DIFFERENCE_M = 200;
 const METRES_PER_FOOT = 0.3048;
 
 /** True if the outcome column uses check marks, so that an empty cell may mean "no summit". */
 export const hasOutcomeCheckMarks = (rows: readonly DataRow[]) =>
-  rows.some((row) => CHECK_MARK.test(row.getText('outcome')));
+  rows.some((row) => LEADING_CHECK_MARK.test(row.getText('outcome')));
 
 /** For a row without an outcome, returns an ambiguity if the default of "summit" is doubtful. */
 export function checkDefaultOutcome(row: DataRow, usesCheckMarks: boolean): Ambiguity | undefined {
