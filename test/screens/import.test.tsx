@@ -57,3 +57,13 @@ test('closing a changed edit sheet asks for a confirmation', async () => {
   await pressText('Cancel');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('cancelling also stops after a file that fails to open', async () => {
+  const readFile = jest.fn(
+    () => new Promise((_, reject) => setTimeout(reject, 1000, new Error('Read failed.'))),
+  );
+  await startImport([createPickedFile(), createPickedFile()], readFile);
+  await pressText('Cancel');
+  await advanceTime(5000);
+  expect(readFile).toHaveBeenCalledTimes(1);
+});

@@ -15,3 +15,5 @@ export function useShare() {
 
   return [share, isSharing] as const;
 }
+
+export type RunShare = ReturnType<typeof useShare>[0];

@@ -34,7 +34,7 @@ export function useParsedFiles(pickedFiles: readonly PickedFile[]): ParsedFile[]
       let lastUpdateTime = Date.now();
       for (const file of pickedFiles) {
         const result = await loadFile(file, fileSystem, controller.signal);
-        if (!result) return;
+        if (!result || controller.signal.aborted) return;
         results.push({ ...result, fileName: file.name });
         if (Date.now() - lastUpdateTime >= PROGRESS_INTERVAL_MS) {
           lastUpdateTime = Date.now();

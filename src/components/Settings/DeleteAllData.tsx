@@ -9,13 +9,15 @@ import { TextBox } from '../Common/Form/TextBox';
 import { Menu, MenuItem } from '../Common/Menu';
 import { Dialog } from '../Common/Overlay/Dialog';
 import { useSave } from '../Common/useSave';
+import { useShare } from '../Common/useShare';
 import { useBackupExport } from './useBackupExport';
 
 function DeleteDialog({ onClose }: { onClose(): void }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const save = useSave();
-  const { exportBackup, backupPrompt } = useBackupExport();
+  const [runShare] = useShare();
+  const { exportBackup, backupPrompt } = useBackupExport(runShare);
   const [typed, setTyped] = useState('');
   const word = t('settings.deleteWord');
   const prompt = t('settings.typeToConfirm', { word });

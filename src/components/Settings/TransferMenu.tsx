@@ -5,6 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectHikeCountSinceBackup, selectLastBackupAt } from '../../store/selectors';
 import { Card } from '../Common/Layout';
 import { Menu, MenuItem } from '../Common/Menu';
+import { useShare } from '../Common/useShare';
 import { useStartImport } from '../Import/useStartImport';
 import { useBackupExport } from './useBackupExport';
 import { useCsvExport } from './useCsvExport';
@@ -24,8 +25,10 @@ function useBackupStatus(): string {
 export function TransferMenu() {
   const { t } = useWords();
   const backupStatus = useBackupStatus();
-  const { exportBackup, backupPrompt } = useBackupExport();
-  const exportCsv = useCsvExport();
+  // Both exports use one lock, because Android rejects a second share while the sheet is open.
+  const [runShare] = useShare();
+  const { exportBackup, backupPrompt } = useBackupExport(runShare);
+  const exportCsv = useCsvExport(runShare);
   const startImport = useStartImport();
 
   return (

@@ -5,14 +5,13 @@ import { changeSettings } from '../../store/edits';
 import { useAppStore } from '../../store/hooks';
 import { selectSavedData } from '../../store/selectors';
 import { useSave } from '../Common/useSave';
-import { useShare } from '../Common/useShare';
+import type { RunShare } from '../Common/useShare';
 import { BackupPrompt } from './BackupPrompt';
 
 /** Render `backupPrompt` near the control: a share with an unknown result needs a confirmation. */
-export function useBackupExport() {
+export function useBackupExport(runShare: RunShare) {
   const store = useAppStore();
   const save = useSave();
-  const [share] = useShare();
   const [unconfirmedBackupAt, setUnconfirmedBackupAt] = useState<string>();
 
   async function recordBackup(lastBackupAt: string) {
@@ -20,7 +19,7 @@ export function useBackupExport() {
   }
 
   const exportBackup = () =>
-    share(async (sharing) => {
+    runShare(async (sharing) => {
       const exportedAt = new Date().toISOString();
       const result = await sharing.shareText({
         name: `mitsumine-backup-${today()}.json`,

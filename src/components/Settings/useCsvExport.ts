@@ -3,15 +3,14 @@ import { today } from '../../services/dates';
 import { serializeCsv } from '../../services/transfer/csv/serializeCsv';
 import { useAppStore } from '../../store/hooks';
 import { selectGrowth } from '../../store/selectors';
-import { useShare } from '../Common/useShare';
+import type { RunShare } from '../Common/useShare';
 
-export function useCsvExport() {
+export function useCsvExport(runShare: RunShare) {
   const { language } = useWords();
   const store = useAppStore();
-  const [share] = useShare();
 
   return () =>
-    share((sharing) =>
+    runShare((sharing) =>
       sharing.shareText({
         name: `mitsumine-hikes-${today()}.csv`,
         mimeType: 'text/csv',

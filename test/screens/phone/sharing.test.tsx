@@ -99,6 +99,13 @@ describe('a backup', () => {
     expect(screen.getByText('Last made 11 Oct 2026')).toBeOnTheScreen();
   });
 
+  test('blocks the CSV export while its share sheet is open', async () => {
+    shareAsync.mockReturnValueOnce(new Promise(() => {}));
+    await pressTestId('export-backup');
+    await pressTestId('export-csv');
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
   test('leaves no temporary file after the next launch', async () => {
     await pressTestId('export-backup');
     const [uri] = shareAsync.mock.lastCall;
